@@ -1,0 +1,20 @@
+import { MINUTE, SECOND } from './time';
+
+export const REQUEST_TIMEOUT_MS = 15 * SECOND;
+/** One photo of about 500 kB takes 20 s at 200 kbit/s, and a weak signal is slower still. */
+export const UPLOAD_TIMEOUT_MS = 2 * MINUTE;
+export const OFFER_CALL_UNDELIVERED_MS = 10 * SECOND;
+export const OFFER_CALL_UNSEEN_MS = 60 * SECOND;
+/** How long a security report or an alarm may stand unacknowledged before staff are mailed. */
+export const ESCALATE_AFTER_MS = 60 * SECOND;
+export const LATE_FIX_WINDOW_MS = 30 * SECOND;
+export const DRAFT_FRESH_MS = 15 * MINUTE;
+export const DESK_HEARTBEAT_MS = 20 * SECOND;
+export const DESK_PRESENCE_TTL_MS = 45 * SECOND;
+
+const EARLY_RETRY_DELAYS_MS = [5 * SECOND, 30 * SECOND, 2 * MINUTE];
+
+/** The wait after the given number of failures in a row, counted from 1. */
+export function retryDelayMs(failures: number): number {
+  return EARLY_RETRY_DELAYS_MS[failures - 1] ?? 10 * MINUTE;
+}

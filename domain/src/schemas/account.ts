@@ -1,0 +1,40 @@
+import * as z from 'zod';
+import { LIMITS } from '../rules/limits';
+import { emailSchema, idSchema, instant, requiredText } from './common';
+
+export const userSchema = z.object({
+  id: idSchema,
+  email: z.string(),
+  displayName: z.string(),
+  /** False while `displayName` is only the start of the email address. */
+  named: z.boolean(),
+  createdAt: instant,
+});
+export type User = z.infer<typeof userSchema>;
+
+export const sessionSchema = z.object({ token: z.string(), user: userSchema });
+export type Session = z.infer<typeof sessionSchema>;
+
+export const codeRequest = z.object({ email: emailSchema });
+
+export const verifyRequest = z.object({
+  email: emailSchema,
+  code: z
+    .string('Enter the six-digit code.')
+    .overwrite((code) => code.replace(/[\s-]/g, ''))
+    .regex(/^\d{6}$/, 'Enter the six-digit code.'),
+});
+
+export const profileRequest = z.object({ displayName: requiredText('Your name', LIMITS.displayName) });
+
+export const pushTokenRequest = z.object({ pushToken: requiredText('The push token', 256) });
+
+export const passkeySchema = z.object({ id: idSchema, createdAt: instant, lastUsedAt: instant.nullable() });
+export type Passkey = z.infer<typeof passkeySchema>;
+
+/** WebAuthn's own JSON forms pass through whole: the libraries at each end define and check them. */
+const webAuthnJson = z.record(z.string(), z.unknown());
+export const passkeyChallengeSchema = z.object({ challengeId: idSchema, options: webAuthnJson });
+export const passkeyAnswer = z.object({ challengeId: idSchema, credential: webAuthnJson });
+
+export const serverConfigSchema = z.object({ mapTileUrl: z.string().nullable(), mailEnabled: z.boolean() });
