@@ -8,7 +8,7 @@ const LONGEST_COORDINATE = 48;
 const DECIMAL = /^([+-]?(?:\d+(?:\.(\d*))?|\.(\d+))(?:e[+-]?\d+)?)°?$/i;
 const SEXAGESIMAL = /^([+-]?)(\d+)°(\d+(?:\.(\d+))?)['′’](?:(\d+(?:\.\d+)?)(?:["″”]|''))?$/;
 
-function unsignedOrSigned(text: string): Degrees | undefined {
+function parseAngle(text: string): Degrees | undefined {
   const decimal = DECIMAL.exec(text);
   if (decimal) return { value: Number(decimal[1]), precise: (decimal[2] ?? decimal[3] ?? '').length >= 3 };
 
@@ -23,6 +23,7 @@ export function parseDegrees(cell: string, compass: 'NS' | 'EW'): Degrees | unde
   const trimmed = cell.trim();
   if (trimmed.length > LONGEST_COORDINATE) return undefined;
   const text = trimmed
+    .replace(/[\uff01-\uff5e]/g, (fullWidth) => fullWidth.normalize('NFKC'))
     .replace(/^'/, '') // How a spreadsheet keeps "-123.25" from being a formula.
     .replace(/[\u2212\u2013]/, '-')
     .replace(',', '.')
@@ -30,9 +31,9 @@ export function parseDegrees(cell: string, compass: 'NS' | 'EW'): Degrees | unde
     .toUpperCase();
 
   const letter = [text.at(0), text.at(-1)].find((end) => end !== undefined && compass.includes(end));
-  if (letter === undefined) return unsignedOrSigned(text);
+  if (letter === undefined) return parseAngle(text);
 
-  const degrees = unsignedOrSigned(text.replace(letter, ''));
+  const degrees = parseAngle(text.replace(letter, ''));
   if (!degrees || degrees.value < 0) return undefined;
   return letter === compass[0] ? degrees : { ...degrees, value: -degrees.value };
 }

@@ -13,7 +13,7 @@ export type Entry = {
 
 export interface Reading {
   entries: Entry[];
-  /** Where the rows or features with no name are. */
+  /** Where the rows or features that name no place are. */
   unnamed: string[];
   notes: string[];
 }

@@ -7,7 +7,8 @@ import { findNameColumn, findPositionColumns, NAME_HINT, type NameColumn, type P
 const DELIMITERS = [',', ';', '\t', '|'];
 /** The header is looked for in this much of the file's start. */
 const HEAD = { rows: 50, characters: 64 * 1024 };
-const REMARK = /^(#|(grand )?total\b|sum\b|source\b|notes?\b|exported\b|generated\b|\(?\d+ (rows|records)\b)/i;
+const TOTAL = /^(grand )?totals?:?$/i;
+const REMARK = /^(#|```|(grand )?total\b|sum\b|source\b|notes?\b|exported\b|generated\b|\(?\d+ (rows|records)\b)/i;
 
 interface Header {
   delimiter: string;
@@ -22,7 +23,7 @@ function findHeader(text: string): Header {
   let nameless: number | undefined;
   const headers = DELIMITERS.flatMap((delimiter) =>
     Papa.parse<string[]>(head, { delimiter, newline: '\n', preview: HEAD.rows }).data.flatMap((cells, rowIndex) => {
-      const position = cells.length > 1 ? findPositionColumns(cells) : undefined;
+      const position = cells.length > 1 && !cells[0]?.includes('{') ? findPositionColumns(cells) : undefined;
       if (!position) return [];
       const name = findNameColumn(cells);
       if (!name) nameless ??= rowIndex;
@@ -68,11 +69,10 @@ function readEntry(cells: string[], label: { where: string; name: string }, head
   return { ...label, point: { lat: lat.value, lon: lon.value }, precise: lat.precise || lon.precise };
 }
 
-/** A comment, a total or a credit among the rows: it has no position, and does not read as a place's name. */
+/** A comment, a total or a credit among the rows. A total may hold sums that would pass for a position. */
 function isRemark(cells: string[], { position }: Header): boolean {
-  const [first = ''] = cells.filter((cell) => !isBlank(cell));
-  const columns = Object.values(position);
-  return REMARK.test(first.trim()) && columns.every((column) => isBlank(cells[column]));
+  const first = cells.find((cell) => !isBlank(cell))?.trim() ?? '';
+  return TOTAL.test(first) || (REMARK.test(first) && Object.values(position).every((column) => isBlank(cells[column])));
 }
 
 export function readCsv(source: string): Reading {
@@ -93,10 +93,10 @@ export function readCsv(source: string): Reading {
       if (errors.length > 0)
         throw badFile(`${where}: a quotation mark is not closed, or stands inside a quoted value.`);
       const repeatsHeader = header.cells.every((heading, column) => heading === cells[column]);
-      if (repeatsHeader || isRemark(cells, header)) return;
+      if (repeatsHeader) return;
 
       const name = tidyName(cells[header.name.index] ?? '');
-      if (name) reading.entries.push(readEntry(cells, { where, name }, header));
+      if (name && !isRemark(cells, header)) reading.entries.push(readEntry(cells, { where, name }, header));
       else reading.unnamed.push(where);
       refuseIfTooMany(reading);
     },

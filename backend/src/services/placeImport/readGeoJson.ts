@@ -22,6 +22,11 @@ function featuresOf(text: string): JsonObject[] {
   return features.map(asObject);
 }
 
+/** Converters from spreadsheets often leave the numbers in quotes. */
+function unquoted(value: unknown): unknown {
+  return typeof value === 'string' && /^-?\d+(\.\d+)?$/.test(value) ? Number(value) : value;
+}
+
 function hasThreeDecimals(value: number): boolean {
   return Math.abs(value * 100 - Math.round(value * 100)) > 1e-6;
 }
@@ -36,7 +41,7 @@ function readGeometry(geometry: JsonObject, label: Label): Entry {
     };
   let precise = false;
   const position = (value: unknown): Position => {
-    const [lon, lat] = Array.isArray(value) ? (value as unknown[]) : [];
+    const [lon, lat] = Array.isArray(value) ? value.slice(0, 2).map(unquoted) : [];
     if (typeof lon !== 'number' || typeof lat !== 'number')
       throw badEntry(label, 'a position is not a pair of numbers.');
     precise ||= hasThreeDecimals(lon) || hasThreeDecimals(lat);

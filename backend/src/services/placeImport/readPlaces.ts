@@ -72,7 +72,7 @@ function toPlace(entry: Entry, swapped: boolean): ImportedPlace {
 
 function unnamedNote(unnamed: string[]): string {
   const more = unnamed.length - UNNAMED_LISTED;
-  return `Left out for having no name: ${unnamed.slice(0, UNNAMED_LISTED).join(', ')}${more > 0 ? ` and ${more} more` : ''}.`;
+  return `Left out because they name no place: ${unnamed.slice(0, UNNAMED_LISTED).join(', ')}${more > 0 ? ` and ${more} more` : ''}.`;
 }
 
 /** Reads a CSV or GeoJSON file whole, or refuses it whole with the row and the cause. */
