@@ -25,6 +25,11 @@ export const LIMITS = {
   importBytes: 20 * 1024 * 1024,
   placesPerOrg: 20_000,
   pointsPerRequest: 200,
+  categoriesPerOrg: 200,
+  passkeysPerUser: 20,
+  jsonBytes: 128 * 1024,
+  jsonDepth: 16,
+  socketPayloadBytes: 4 * 1024,
   pageSize: 200,
   defaultPageSize: 50,
 } as const;

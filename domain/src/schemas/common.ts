@@ -3,10 +3,18 @@ import { DESTINATIONS, ROLES } from '../rules/access';
 import { LIMITS } from '../rules/limits';
 import { isStorable, textLength } from '../rules/text';
 
-export const idSchema = z.string().regex(/^[\w-]{1,64}$/, 'That is not a valid id.');
+/** The name by which a message points at the input that it is about. */
+export function fieldOf(issue: { path?: PropertyKey[] }): string {
+  return issue.path?.join('.') || 'The request';
+}
+
+export const idSchema = z.string().regex(/^[\w-]{1,64}$/, { error: (issue) => `${fieldOf(issue)} is not a valid id.` });
 export const idParams = z.object({ id: idSchema });
 export const clientIdSchema = z.guid('clientId must be a UUID.').toLowerCase();
-export const instant = z.iso.datetime({ offset: true, error: 'Use an ISO 8601 time, such as 2027-01-06T21:30:00Z.' });
+export const instant = z.iso.datetime({
+  offset: true,
+  error: (issue) => `${fieldOf(issue)} must be an ISO 8601 time, such as 2027-01-06T21:30:00Z.`,
+});
 export const latitude = z
   .number()
   .min(-90, 'Latitude must be from -90 to 90.')

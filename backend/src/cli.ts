@@ -1,0 +1,44 @@
+import { existsSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { version } from '../../package.json';
+import { startApp } from './app';
+import { readSettings, SETTING_NAMES, StartupError } from './config/settings';
+
+const HELP = `Usage: campus-safety COMMAND
+
+  serve       Serve the API and the web app
+  --help      Show this text
+  --version   Show the version
+
+Settings come from the environment:
+${SETTING_NAMES.map((name) => `  ${name}`).join('\n')}`;
+
+const builtWebApp = fileURLToPath(new URL('web', import.meta.url));
+const webRoot = existsSync(builtWebApp) ? builtWebApp : undefined;
+
+function stopOnSignal(running: { stop(): Promise<void> }): void {
+  let stopping: Promise<void> | undefined;
+  // npm passes on a Ctrl-C that the terminal has already sent, so a signal may come twice.
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.on(signal, () => void (stopping ??= running.stop().then(() => process.exit(0))));
+}
+
+async function serve(): Promise<void> {
+  const app = await startApp({ settings: readSettings(process.env), webRoot });
+  stopOnSignal(app);
+  console.log(`Campus Safety is running at ${app.context.publicUrl()}`);
+  if (!app.context.mailer) console.log('SMTP_URL is not set, so no mail is sent and sign-in codes appear here.');
+}
+
+async function main(args: string[]): Promise<void> {
+  const [command, ...rest] = args;
+  if (!command || args.includes('--help') || args.includes('-h')) return console.log(HELP);
+  if (command === '--version') return console.log(version);
+  if (command === 'serve' && rest.length === 0) return serve();
+  throw new StartupError(`“${args.join(' ')}” is not a command. See campus-safety --help.`);
+}
+
+main(process.argv.slice(2)).catch((error: unknown) => {
+  console.error(error instanceof StartupError ? `campus-safety: ${error.message}` : error);
+  process.exitCode = 1;
+});

@@ -1,0 +1,17 @@
+import * as profile from '../services/profile';
+import * as sessions from '../services/sessions';
+import * as codes from '../services/signInCodes';
+import type { Handlers } from './handler';
+
+export const accountHandlers = {
+  getConfig: ({ settings, mailer }) => ({
+    mapTileUrl: settings.MAP_TILE_URL ?? null,
+    mailEnabled: mailer !== undefined,
+  }),
+  requestCode: (context, { body, ip }) => codes.requestCode(context, body.email, ip),
+  verifyCode: (context, { body }) => codes.verifyCode(context, body.email, body.code),
+  signOut: (context, { caller }) => sessions.signOut(context, caller),
+  getMe: (_context, { caller }) => sessions.userView(caller),
+  updateMe: (context, { caller, body }) => profile.rename(context, caller, body.displayName),
+  setPushToken: (context, { caller, body }) => profile.setPushToken(context, caller, body.pushToken),
+} satisfies Partial<Handlers>;
