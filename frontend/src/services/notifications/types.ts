@@ -1,0 +1,31 @@
+import type { Unsubscribe } from '@/utils/signal';
+
+export type Channel = 'emergency' | 'escort' | 'alerts' | 'updates';
+
+export interface Notice {
+  /** A later notice with the same id replaces this one. */
+  id: string;
+  title: string;
+  body: string;
+  channel: Channel;
+  /** The app path that a tap opens. */
+  link: string;
+}
+
+/** The system's notification tray. */
+export interface Notifier {
+  prepare: () => Promise<void>;
+  isAllowed: () => Promise<boolean>;
+  askPermission: () => Promise<boolean>;
+  /** Now, or after a delay that a phone keeps even while the app is not running. */
+  show: (notice: Notice, afterMs?: number) => Promise<void>;
+  cancel: (id: string) => Promise<void>;
+  cancelAll: () => Promise<void>;
+  onOpen: (listener: (link: string) => void) => Unsubscribe;
+}
+
+export interface PushGateway {
+  register: () => Promise<string>;
+  onReceive: (listener: (notice: Notice) => void) => Unsubscribe;
+  onOpen: (listener: (link: string) => void) => Unsubscribe;
+}

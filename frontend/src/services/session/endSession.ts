@@ -1,0 +1,15 @@
+import { inBackground } from '@/utils/inBackground';
+import { api } from '../api/api';
+import { photoFiles } from '../media/photoFiles';
+import { keyValue } from '../storage/keyValue';
+import { eraseAccountRecords } from '../storage/records';
+import { currentSession, dropSession } from './credentials';
+
+/** Works offline too. With `erase`, what exists only on this device goes as well. */
+export async function endSession({ erase }: { erase: boolean }): Promise<void> {
+  const session = currentSession.get();
+  if (!session) return;
+  inBackground(api('signOut'));
+  await dropSession();
+  if (erase) await Promise.all([eraseAccountRecords(keyValue, session.user.id), photoFiles(session.user.id).erase()]);
+}

@@ -1,0 +1,17 @@
+export interface KeyValueStore {
+  get: (key: string) => Promise<string | null>;
+  /** Resolves once the value is stored, and rejects if it could not be. */
+  set: (key: string, value: string) => Promise<void>;
+  remove: (key: string) => Promise<void>;
+  keys: () => Promise<readonly string[]>;
+}
+
+export type Vault = Omit<KeyValueStore, 'keys'>;
+
+/** Copies of server data: large, and safe to lose. */
+export interface CacheStore extends Pick<KeyValueStore, 'get' | 'set'> {
+  clear: () => Promise<void>;
+}
+
+/** Runs `work` when no other work of that name is running. */
+export type Exclusive = <Result>(name: string, work: () => Promise<Result>) => Promise<Result>;

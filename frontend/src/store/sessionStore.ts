@@ -1,0 +1,29 @@
+import type { Session } from '@campus/domain/schemas/account';
+import { create } from 'zustand';
+import { currentSession } from '@/services/session/credentials';
+import { readPreferences, writePreferences, type Preferences } from '@/services/session/preferences';
+import { inBackground } from '@/utils/inBackground';
+
+interface SessionState {
+  /** `undefined` while restoring, and null when signed out. */
+  account: (Session & { preferences: Preferences }) | null | undefined;
+}
+
+export const useSessionStore = create<SessionState>(() => ({ account: undefined }));
+
+async function follow(session: Session | null | undefined): Promise<void> {
+  if (!session) return useSessionStore.setState({ account: session });
+  const preferences = await readPreferences();
+  if (currentSession.get() === session) useSessionStore.setState({ account: { ...session, preferences } });
+}
+
+currentSession.listen((session) => inBackground(follow(session)));
+inBackground(follow(currentSession.get()));
+
+export function changePreferences(change: Partial<Preferences>): void {
+  const { account } = useSessionStore.getState();
+  if (!account) return;
+  const preferences = { ...account.preferences, ...change };
+  useSessionStore.setState({ account: { ...account, preferences } });
+  inBackground(writePreferences(preferences));
+}
