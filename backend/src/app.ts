@@ -17,6 +17,7 @@ import { loggerOptions, registerRequestLog, type LogStream } from './middleware/
 import { registerSecurityHeaders } from './middleware/securityHeaders';
 import { registerValidation } from './middleware/validation';
 import { registerApi } from './routes/api';
+import { registerAppAssociation } from './routes/appAssociation';
 import { registerHealth } from './routes/health';
 import { registerOpenApi } from './routes/openApi';
 import { registerWebApp } from './routes/webApp';
@@ -54,6 +55,7 @@ async function registerHttp(app: FastifyInstance, context: Context, webRoot: str
   await app.register(compress, { threshold: 4096, encodings: ['gzip'], globalDecompression: false });
   await registerOpenApi(app);
   registerHealth(app, context);
+  registerAppAssociation(app, context.settings);
   registerApi(app, context);
   await registerWebApp(app, webRoot);
 }

@@ -1,3 +1,5 @@
+import { deleteAccount } from '../services/accountDeletion';
+import * as passkeys from '../services/passkeys';
 import * as profile from '../services/profile';
 import * as sessions from '../services/sessions';
 import * as codes from '../services/signInCodes';
@@ -14,4 +16,12 @@ export const accountHandlers = {
   getMe: (_context, { caller }) => sessions.userView(caller),
   updateMe: (context, { caller, body }) => profile.rename(context, caller, body.displayName),
   setPushToken: (context, { caller, body }) => profile.setPushToken(context, caller, body.pushToken),
+  deleteMe: (context, { caller }) => deleteAccount(context, caller),
+
+  beginPasskeyRegistration: (context, { caller }) => passkeys.beginRegistration(context, caller),
+  finishPasskeyRegistration: (context, { caller, body }) => passkeys.finishRegistration(context, caller, body),
+  beginPasskeySignIn: (context, { ip }) => passkeys.beginSignIn(context, ip),
+  finishPasskeySignIn: (context, { body }) => passkeys.finishSignIn(context, body),
+  listPasskeys: (context, { caller, query }) => passkeys.listPasskeys(context, caller, query),
+  deletePasskey: (context, { caller, params }) => passkeys.deletePasskey(context, caller, params.id),
 } satisfies Partial<Handlers>;

@@ -6,8 +6,11 @@ import { readUpload } from '../middleware/uploads';
 import type { Caller, Context } from '../services/context';
 import { authenticate } from '../services/sessions';
 import { accountHandlers } from './accountHandlers';
+import { alertHandlers } from './alertHandlers';
+import { escortHandlers } from './escortHandlers';
 import type { Handlers } from './handler';
 import { orgHandlers } from './orgHandlers';
+import { reportHandlers } from './reportHandlers';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -15,7 +18,13 @@ declare module 'fastify' {
   }
 }
 
-const HANDLERS: Partial<Handlers> = { ...accountHandlers, ...orgHandlers };
+const HANDLERS: Handlers = {
+  ...accountHandlers,
+  ...orgHandlers,
+  ...reportHandlers,
+  ...alertHandlers,
+  ...escortHandlers,
+};
 
 function schemaOf(name: RouteName, route: Route): FastifySchema {
   return {
@@ -34,7 +43,6 @@ export function registerApi(app: FastifyInstance, context: Context): void {
   for (const [name, route] of Object.entries(ROUTES) as [RouteName, Route][]) {
     // `Handlers` ties each handler to the schemas that have checked its request by the time that it runs.
     const handle = HANDLERS[name] as (context: Context, call: object) => unknown;
-    if (!handle) continue;
     app.route({
       method: route.method,
       url: API_PREFIX + route.path,

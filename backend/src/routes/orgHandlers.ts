@@ -2,6 +2,7 @@ import * as categories from '../services/categories';
 import * as desk from '../services/deskPresence';
 import * as members from '../services/members';
 import * as orgs from '../services/orgs';
+import * as places from '../services/places';
 import type { Handlers } from './handler';
 
 export const orgHandlers = {
@@ -22,4 +23,11 @@ export const orgHandlers = {
   addSuggestedCategories: (context, { caller, params }) =>
     categories.addSuggestedCategories(context, caller, params.id),
   updateCategory: (context, { caller, params, body }) => categories.updateCategory(context, caller, params.id, body),
+
+  listPlaces: (context, { caller, params, query }) => places.listPlaces(context, caller, params.id, query),
+  createPlace: (context, { caller, params, body }) => places.createPlace(context, caller, params.id, body),
+  importPlaces: (context, { caller, params, query, readUpload }) =>
+    places.importPlaces(context, caller, params.id, readUpload, query.dryRun),
+  updatePlace: (context, { caller, params, body }) => places.updatePlace(context, caller, params.id, body),
+  deletePlace: (context, { caller, params }) => places.deletePlace(context, caller, params.id),
 } satisfies Partial<Handlers>;

@@ -1,0 +1,78 @@
+import type { Destination } from '@campus/domain/rules/access';
+import { REPORT_STATUSES, OPEN_STATUSES } from '@campus/domain/rules/status';
+import type { Page } from '@campus/domain/schemas/common';
+import { sql } from 'kysely';
+import type { Db, StoredStatus } from '../database/tables';
+import { contains, fetchPage, NUMBER_THEN_ID, seek, type Order, type PageRequest } from './paging';
+
+export interface ReportSelection {
+  orgId: string;
+  desks: readonly Destination[];
+  statuses: readonly StoredStatus[];
+  categoryId: string | undefined;
+  /** Each word must be in the report's own text, or in the name of its category. */
+  words: { word: string; categoryIds: string[] }[];
+}
+
+const NEWEST_FIRST: Order = { by: ['reports.createdAt', 'reports.id'], cursor: NUMBER_THEN_ID, descending: true };
+const QUEUE: Order = { by: ['reports.queueRank', 'reports.id'], cursor: NUMBER_THEN_ID };
+
+function matching(db: Db, { orgId, categoryId, words }: ReportSelection) {
+  let query = db.selectFrom('reports').where('orgId', '=', orgId);
+  if (categoryId) query = query.where('categoryId', '=', categoryId);
+  for (const { word, categoryIds } of words) {
+    query = query.where((row) =>
+      row.or([...categoryIds.map((id) => row('categoryId', '=', id)), contains('search', word)]),
+    );
+  }
+  return query;
+}
+
+export function pageOwnReports(
+  db: Db,
+  reporterId: string,
+  selection: ReportSelection,
+  page: PageRequest,
+): Promise<Page<{ id: string }>> {
+  const query = matching(db, selection)
+    .select(['id', 'createdAt'])
+    .where('reporterId', '=', reporterId)
+    .where('status', 'in', selection.statuses)
+    .where('destination', 'in', selection.desks);
+  return fetchPage(query, NEWEST_FIRST, page);
+}
+
+/** Each desk and status is one ordered run of the index, so a page reads only the head of each run. */
+export function pageQueue(db: Db, selection: ReportSelection, page: PageRequest): Promise<Page<{ id: string }>> {
+  const heads = selection.desks.flatMap((desk) =>
+    selection.statuses.map((status) => {
+      const run = matching(db, selection)
+        .select(['id', 'queueRank'])
+        .where('destination', '=', desk)
+        .where('status', '=', status);
+      return sql`select * from ${seek(run, QUEUE, page)} as head`;
+    }),
+  );
+  const merged = sql<{ id: string; queueRank: number }>`(${sql.join(heads, sql` union all `)})`.as('reports');
+  return fetchPage(db.selectFrom(merged).selectAll(), QUEUE, { limit: page.limit });
+}
+
+export async function tallyReports(
+  db: Db,
+  orgId: string,
+  userId: string,
+  desks: readonly Destination[],
+): Promise<{ mineOpen: number; waiting: number; unread: number }> {
+  const all = db.selectFrom('reports').select(db.fn.countAll<number>().as('count')).where('orgId', '=', orgId);
+  const count = async (query: typeof all): Promise<number> => (await query.executeTakeFirstOrThrow()).count;
+  const mineOpen = await count(all.where('reporterId', '=', userId).where('status', 'in', OPEN_STATUSES));
+  if (desks.length === 0) return { mineOpen, waiting: 0, unread: 0 };
+  const atDesks = all.where('destination', 'in', desks);
+  const taken = REPORT_STATUSES.filter((status) => status !== 'submitted');
+  return {
+    mineOpen,
+    waiting: await count(atDesks.where('status', '=', 'submitted')),
+    // A literal, so that the partial index applies.
+    unread: await count(atDesks.where('unreadByStaff', '=', sql.lit(1)).where('status', 'in', taken)),
+  };
+}

@@ -1,0 +1,36 @@
+import { Refusal } from '@campus/domain/contract/errors';
+import { eraseTrails } from '../repository/escorts';
+import { seatsOf } from '../repository/members';
+import { discardLooseUploads } from '../repository/photos';
+import { findReports, lockReport, waitingReportsOf, type NamedReport } from '../repository/reports';
+import { isWalking } from '../repository/sessions';
+import { deleteUser, lockUser } from '../repository/users';
+import type { Caller, Context } from './context';
+import { requireFreeToLeave } from './members';
+import { sweepPhotos } from './photos';
+import { lockOrgsOf } from './profile';
+import { tellerFor } from './reportAccess';
+import { emptyReport } from './reporterActions';
+
+export async function deleteAccount(context: Context, { id: userId }: Caller): Promise<void> {
+  const withdrawn: NamedReport[] = [];
+  await context.db.transaction().execute(async (tx) => {
+    await lockOrgsOf(tx, userId);
+    await lockUser(tx, userId);
+    if (await isWalking(tx, userId)) throw new Refusal('escort_running');
+    for (const seat of await seatsOf(tx, userId)) await requireFreeToLeave(tx, userId, seat);
+    for (const { id } of await waitingReportsOf(tx, userId)) {
+      await lockReport(tx, id);
+      const [report] = await findReports(tx, [id]);
+      if (report?.status !== 'submitted') continue;
+      await emptyReport(tx, report, context.clock.now());
+      withdrawn.push(report);
+    }
+    await discardLooseUploads(tx, userId);
+    await eraseTrails(tx, { userId });
+    await deleteUser(tx, userId);
+  });
+  for (const report of withdrawn) tellerFor(context, report, null)('report:withdrawn', {});
+  await context.realtime.refreshAccess(userId);
+  await sweepPhotos(context);
+}
