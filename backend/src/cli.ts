@@ -1,12 +1,16 @@
-import { existsSync } from 'node:fs';
+import { existsSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { version } from '../../package.json';
 import { startApp } from './app';
 import { readSettings, SETTING_NAMES, StartupError } from './config/settings';
+import { seedDemoCampus } from './services/demoCampus';
 
 const HELP = `Usage: campus-safety COMMAND
 
   serve       Serve the API and the web app
+  demo        Serve a made-up campus to this machine only, and keep nothing
   --help      Show this text
   --version   Show the version
 
@@ -30,11 +34,22 @@ async function serve(): Promise<void> {
   if (!app.context.mailer) console.log('SMTP_URL is not set, so no mail is sent and sign-in codes appear here.');
 }
 
+async function demo(): Promise<void> {
+  const DATA_DIR = mkdtempSync(join(tmpdir(), 'campus-safety-demo-'));
+  process.on('exit', () => rmSync(DATA_DIR, { recursive: true, force: true }));
+  // No other setting is read, so the demo cannot touch a real database or mail server.
+  const app = await startApp({ settings: readSettings({ PORT: process.env.PORT, DATA_DIR }), webRoot, inMemory: true });
+  stopOnSignal(app);
+  const lines = await seedDemoCampus(app.context);
+  console.log([`The demo is running at ${app.context.publicUrl()}`, ...lines].join('\n'));
+}
+
 async function main(args: string[]): Promise<void> {
   const [command, ...rest] = args;
   if (!command || args.includes('--help') || args.includes('-h')) return console.log(HELP);
   if (command === '--version') return console.log(version);
   if (command === 'serve' && rest.length === 0) return serve();
+  if (command === 'demo' && rest.length === 0) return demo();
   throw new StartupError(`“${args.join(' ')}” is not a command. See campus-safety --help.`);
 }
 
