@@ -38,7 +38,14 @@ const config: ExpoConfig = {
       (name) => `android.permission.${name}`,
     ),
     intentFilters: linkedHost
-      ? [{ action: 'VIEW', autoVerify: true, category: ['BROWSABLE', 'DEFAULT'], data: [{ scheme: 'https', host: linkedHost }] }]
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: [{ scheme: 'https', host: linkedHost }],
+          },
+        ]
       : undefined,
   },
   web: { output: 'single', favicon: './public/icon-192.png' },

@@ -9,7 +9,9 @@ void self.skipWaiting();
 clientsClaim();
 
 precacheAndRoute(self.__WB_MANIFEST);
-registerRoute(new NavigationRoute(createHandlerBoundToURL('/index.html'), { denylist: [/^\/(api|health|\.well-known)\b/] }));
+registerRoute(
+  new NavigationRoute(createHandlerBoundToURL('/index.html'), { denylist: [/^\/(api|health|\.well-known)\b/] }),
+);
 // Code left out of the shell, such as the HEIC decoder, is kept from its first use.
 registerRoute(({ url, sameOrigin }) => sameOrigin && url.pathname.startsWith('/_expo/static/'), new CacheFirst());
 

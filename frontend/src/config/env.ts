@@ -6,6 +6,8 @@ const developmentHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localho
 const configuredUrl = process.env.EXPO_PUBLIC_SERVER_URL as string | undefined;
 
 export const serverUrl: string =
-  Platform.OS === 'web' ? window.location.origin : (configuredUrl ?? `http://${developmentHost}:8080`).replace(/\/+$/, '');
+  Platform.OS === 'web'
+    ? window.location.origin
+    : (configuredUrl ?? `http://${developmentHost}:8080`).replace(/\/+$/, '');
 
 export const hasAndroidMapsKey: boolean = Constants.expoConfig?.extra?.hasAndroidMapsKey === true;

@@ -4,9 +4,11 @@ import { currentSession } from '@/services/session/credentials';
 import { readPreferences, writePreferences, type Preferences } from '@/services/session/preferences';
 import { inBackground } from '@/utils/inBackground';
 
+export type Account = Session & { preferences: Preferences };
+
 interface SessionState {
   /** `undefined` while restoring, and null when signed out. */
-  account: (Session & { preferences: Preferences }) | null | undefined;
+  account: Account | null | undefined;
 }
 
 export const useSessionStore = create<SessionState>(() => ({ account: undefined }));

@@ -47,7 +47,9 @@ const UNREACHABLE = 'The server could not be reached. Check your connection and 
 const TIMED_OUT = 'The server took too long to answer. Try again.';
 
 export function routeUrl(serverUrl: string, route: Route, params: Record<string, string> = {}): string {
-  return serverUrl + API_PREFIX + route.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ''));
+  return (
+    serverUrl + API_PREFIX + route.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ''))
+  );
 }
 
 function multipart(file: FilePart): FormData {

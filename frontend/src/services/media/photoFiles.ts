@@ -12,7 +12,8 @@ async function shrink(original: File): Promise<File> {
     // The picker can report a size of zero, so measure the decoded picture.
     const full = await context.renderAsync().catch(() => Promise.reject(new UnusablePhoto(NOT_A_PHOTO)));
     const size = uploadSize(full);
-    const image = size.width < full.width || size.height < full.height ? await context.resize(size).renderAsync() : full;
+    const image =
+      size.width < full.width || size.height < full.height ? await context.resize(size).renderAsync() : full;
     const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: LIMITS.photoQualityPct / 100 });
     new Set([full, image]).forEach((bitmap) => bitmap.release());
     return new File(uri);
@@ -53,7 +54,8 @@ export function photoFiles(userId: string): PhotoFiles {
       }),
 
     remove: (name) => inTurn(name, () => [original(name), prepared(name)].forEach(discard)),
-    names: () => inTurn(userId, () => (folder.exists ? folder.list().map(({ name }) => name.replace(/\.\w+$/, '')) : [])),
+    names: () =>
+      inTurn(userId, () => (folder.exists ? folder.list().map(({ name }) => name.replace(/\.\w+$/, '')) : [])),
     erase: () => inTurn(userId, () => discard(folder)),
   };
 }

@@ -34,7 +34,10 @@ export const notifier: Notifier = {
   show: async (notice, afterMs) => {
     clearTimeout(timers.get(notice.id));
     if (!afterMs) return display(notice);
-    timers.set(notice.id, setTimeout(() => inBackground(display(notice)), afterMs));
+    timers.set(
+      notice.id,
+      setTimeout(() => inBackground(display(notice)), afterMs),
+    );
   },
 
   cancel: (id) => {

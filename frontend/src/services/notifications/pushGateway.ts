@@ -1,6 +1,7 @@
 import { inBackground } from '@/utils/inBackground';
 import { newClientId } from '@/utils/ids';
 import { createSignal } from '@/utils/signal';
+import { currentSession } from '../session/credentials';
 import { readPreferences } from '../session/preferences';
 import { keyValue } from '../storage/keyValue';
 import { notifier } from './notifier';
@@ -32,3 +33,6 @@ async function deliver(notice: Notice): Promise<void> {
 export function deliverNotice(notice: Notice): void {
   inBackground(deliver(notice));
 }
+
+// The next user of this device must not find the last one's notices.
+currentSession.listen((session) => session === null && inBackground(notifier.cancelAll()));

@@ -15,7 +15,8 @@ export async function upgradeStorage(store: KeyValueStore, migrations = MIGRATIO
   if (stored === null) return store.set(FORMAT_KEY, String(newest));
 
   let format = Number(stored);
-  if (format > newest) throw new Error('The data on this device comes from a newer version. Update the app to open it.');
+  if (format > newest)
+    throw new Error('The data on this device comes from a newer version. Update the app to open it.');
   for (const migrate of migrations.slice(format - 1)) {
     await migrate(store);
     await store.set(FORMAT_KEY, String(++format));

@@ -1,0 +1,17 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Entrance } from '@/navigation/Entrance';
+import { useColors } from '@/theme';
+
+export function App(): ReactElement {
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: useColors().page }}>
+      <SafeAreaProvider>
+        <StatusBar style="auto" />
+        <Entrance />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

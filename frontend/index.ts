@@ -1,0 +1,16 @@
+import 'react-native-get-random-values';
+import '@/config/validation';
+// Background tasks must be defined before their events arrive, with no screen mounted.
+import '@/services/escort/trackingTask';
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { Platform } from 'react-native';
+import { inBackground } from '@/utils/inBackground';
+import { App } from './App';
+
+inBackground(preventAutoHideAsync());
+registerRootComponent(App);
+
+if (Platform.OS === 'web' && !__DEV__ && 'serviceWorker' in navigator) {
+  inBackground(navigator.serviceWorker.register('/sw.js'));
+}

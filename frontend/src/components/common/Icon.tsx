@@ -1,0 +1,39 @@
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import type { ComponentProps, ReactElement } from 'react';
+import { View } from 'react-native';
+import { radius, useColors, type Tone } from '@/theme';
+
+export type IconName = ComponentProps<typeof MaterialIcons>['name'];
+
+interface Props {
+  name: IconName;
+  size?: number;
+  tone?: Tone;
+  color?: string;
+}
+
+/** Decoration: whatever holds it carries the label. */
+export function Icon({ name, size = 24, tone, color }: Props): ReactElement {
+  const colors = useColors();
+  return (
+    <MaterialIcons aria-hidden name={name} size={size} color={color ?? (tone ? colors[tone].text : colors.muted)} />
+  );
+}
+
+export function IconDisc({ name, size = 44, tone = 'brand' }: Omit<Props, 'color'>): ReactElement {
+  const backgroundColor = useColors()[tone].tint;
+  return (
+    <View
+      style={{
+        width: size,
+        height: size,
+        borderRadius: radius.full,
+        backgroundColor,
+        alignItems: 'center',
+        justifyContent: 'center',
+      }}
+    >
+      <Icon name={name} size={Math.round(size * 0.54)} tone={tone} />
+    </View>
+  );
+}

@@ -1,0 +1,17 @@
+import type { Category } from '@campus/domain/schemas/organization';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { api } from '@/services/api/api';
+import { allPages } from '@/services/api/pages';
+import { useOrg } from './useOrgs';
+
+export const CATEGORIES_KEY = ['categories'];
+
+/** Deactivated ones included. */
+export function useCategories(): UseQueryResult<Category[]> {
+  const { id } = useOrg();
+  return useQuery({
+    queryKey: [...CATEGORIES_KEY, id],
+    queryFn: () => allPages((query) => api('listCategories', { params: { id }, query })),
+    meta: { settled: true },
+  });
+}

@@ -1,0 +1,79 @@
+import { QueryClientProvider, useIsRestoring } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Screen } from '@/components/common/Screen';
+import { Loaded } from '@/components/common/States';
+import { AccountContext, useAccount } from '@/hooks/useAccount';
+import { useLiveConnection } from '@/hooks/useLiveConnection';
+import { OrgContext, useOrgs } from '@/hooks/useOrgs';
+import { JoinScreen } from '@/screens/auth/JoinScreen';
+import { NameScreen } from '@/screens/auth/NameScreen';
+import { PermissionsScreen } from '@/screens/auth/PermissionsScreen';
+import { SignInScreen } from '@/screens/auth/SignInScreen';
+import { createQueryClient, persistenceFor } from '@/services/api/serverCache';
+import { restoreSession } from '@/services/session/credentials';
+import { useSessionStore, type Account } from '@/store/sessionStore';
+import { MemberApp } from './MemberApp';
+
+function NextStep(): ReactElement | null {
+  const { user, preferences } = useAccount();
+  const orgs = useOrgs();
+  useLiveConnection();
+
+  if (useIsRestoring()) return null;
+  if (!user.named) return <NameScreen />;
+  if (!orgs.data)
+    return (
+      <Screen>
+        <Loaded query={orgs}>{() => null}</Loaded>
+      </Screen>
+    );
+  const org = orgs.data.find(({ id }) => id === preferences.orgId) ?? orgs.data[0];
+  if (!org) return <JoinScreen />;
+  if (!preferences.permissionsExplained) return <PermissionsScreen />;
+  return (
+    <OrgContext value={org}>
+      <MemberApp />
+    </OrgContext>
+  );
+}
+
+function SignedIn({ account }: { account: Account }): ReactElement {
+  const [cache] = useState(() => ({ client: createQueryClient(), persistOptions: persistenceFor(account.user.id) }));
+  return (
+    <PersistQueryClientProvider {...cache}>
+      <AccountContext value={account}>
+        <NextStep />
+      </AccountContext>
+    </PersistQueryClientProvider>
+  );
+}
+
+function SignedOut(): ReactElement {
+  const [client] = useState(createQueryClient);
+  return (
+    <QueryClientProvider client={client}>
+      <SignInScreen />
+    </QueryClientProvider>
+  );
+}
+
+/** The steps before the app proper stand outside the navigator, so that a link survives signing in. */
+export function Entrance(): ReactElement | null {
+  const account = useSessionStore((state) => state.account);
+  const [error, setError] = useState<unknown>(null);
+  const restore = (): void => void restoreSession().catch(setError);
+  useEffect(restore, []);
+
+  const settled = account !== undefined || Boolean(error);
+  useEffect(() => void (settled && SplashScreen.hide()), [settled]);
+
+  if (account) return <SignedIn key={account.user.id} account={account} />;
+  if (account === null) return <SignedOut />;
+  return settled ? (
+    <Screen>
+      <Loaded query={{ data: undefined, error, refetch: restore }}>{() => null}</Loaded>
+    </Screen>
+  ) : null;
+}

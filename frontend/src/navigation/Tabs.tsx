@@ -1,0 +1,33 @@
+import { isStaff } from '@campus/domain/rules/access';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import type { TabParams } from '@/config/screens';
+import { useOrg } from '@/hooks/useOrgs';
+import { AlertsScreen } from '@/screens/alerts/AlertsScreen';
+import { ConsoleScreen } from '@/screens/console/ConsoleScreen';
+import { HomeScreen } from '@/screens/home/HomeScreen';
+import { MyReportsScreen } from '@/screens/reports/MyReportsScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { useIsDeskSize } from '@/theme';
+import { hideWhenCovered } from './hideWhenCovered';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export function Tabs(): ReactElement {
+  const { role } = useOrg();
+  const tabBarPosition = useIsDeskSize() ? 'left' : 'bottom';
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={hideWhenCovered}
+      screenOptions={{ headerShown: false, tabBarPosition }}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="MyReports" component={MyReportsScreen} options={{ title: 'My Reports' }} />
+      <Tab.Screen name="Alerts" component={AlertsScreen} />
+      {isStaff(role) && <Tab.Screen name="Console" component={ConsoleScreen} />}
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,3 @@
+export function AlertsRuntime(): null {
+  return null;
+}

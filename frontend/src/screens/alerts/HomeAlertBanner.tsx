@@ -1,0 +1,3 @@
+export function HomeAlertBanner(): null {
+  return null;
+}

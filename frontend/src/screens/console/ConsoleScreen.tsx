@@ -1,0 +1,3 @@
+export function ConsoleScreen(): null {
+  return null;
+}

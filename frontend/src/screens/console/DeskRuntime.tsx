@@ -1,0 +1,3 @@
+export function DeskRuntime(): null {
+  return null;
+}

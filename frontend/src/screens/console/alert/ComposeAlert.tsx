@@ -1,0 +1,3 @@
+export function ComposeAlert(): null {
+  return null;
+}

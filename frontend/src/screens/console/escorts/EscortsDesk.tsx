@@ -1,0 +1,3 @@
+export function EscortsDesk(): null {
+  return null;
+}

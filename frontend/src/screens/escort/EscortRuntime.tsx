@@ -1,0 +1,3 @@
+export function EscortRuntime(): null {
+  return null;
+}

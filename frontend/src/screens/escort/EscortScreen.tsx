@@ -1,0 +1,3 @@
+export function EscortScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function EscortSummaryScreen(): null {
+  return null;
+}

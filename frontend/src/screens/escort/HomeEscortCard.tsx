@@ -1,0 +1,3 @@
+export function HomeEscortCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MyReportsScreen(): null {
+  return null;
+}

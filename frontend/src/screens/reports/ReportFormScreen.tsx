@@ -1,0 +1,3 @@
+export function ReportFormScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReportThreadScreen(): null {
+  return null;
+}

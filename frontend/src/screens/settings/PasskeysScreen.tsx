@@ -1,0 +1,3 @@
+export function PasskeysScreen(): null {
+  return null;
+}

@@ -1,0 +1,34 @@
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { Vibration } from 'react-native';
+import { inBackground } from '@/utils/inBackground';
+import { createWatched } from '@/utils/signal';
+import chime from '../../../assets/chime.wav';
+import siren from '../../../assets/siren.wav';
+import type { DeskSound } from './types';
+
+const CHIME_MS = 1500;
+
+function play(source: number, loop: boolean): () => void {
+  // Staff on duty must hear these even with the ring switch off.
+  inBackground(setAudioModeAsync({ playsInSilentMode: true }));
+  const player = createAudioPlayer(source);
+  player.loop = loop;
+  player.play();
+  return () => {
+    player.pause();
+    player.release();
+  };
+}
+
+export const deskSound: DeskSound = {
+  blocked: createWatched(false),
+  chime: () => void setTimeout(play(chime, false), CHIME_MS),
+  siren: () => {
+    const stop = play(siren, true);
+    Vibration.vibrate([0, 600, 400], true);
+    return () => {
+      stop();
+      Vibration.cancel();
+    };
+  },
+};
