@@ -5,7 +5,7 @@ export function createTurns(): Exclusive {
   const lastInLine = new Map<string, Promise<unknown>>();
   return (name, work) => {
     const result = (lastInLine.get(name) ?? Promise.resolve()).then(work);
-    const settled = result
+    const settled: Promise<unknown> = result
       .catch(() => undefined)
       .then(() => lastInLine.get(name) === settled && lastInLine.delete(name));
     lastInLine.set(name, settled);
