@@ -2,6 +2,7 @@ import 'react-native-get-random-values';
 import '@/config/validation';
 // Background tasks must be defined before their events arrive, with no screen mounted.
 import '@/services/escort/trackingTask';
+import '@/services/outbox/backgroundSending';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { Platform } from 'react-native';

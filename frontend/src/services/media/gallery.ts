@@ -11,3 +11,9 @@ export async function pickFromGallery(atMost: number): Promise<string[]> {
   });
   return assets?.map(({ uri }) => uri) ?? [];
 }
+
+/** Android may destroy the app while its picker is open. The choice then waits here. */
+export async function recoverPicked(): Promise<string[]> {
+  const result = await ImagePicker.getPendingResultAsync();
+  return result && 'assets' in result ? (result.assets?.map(({ uri }) => uri) ?? []) : [];
+}

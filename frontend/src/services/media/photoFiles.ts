@@ -54,8 +54,6 @@ export function photoFiles(userId: string): PhotoFiles {
       }),
 
     remove: (name) => inTurn(name, () => [original(name), prepared(name)].forEach(discard)),
-    names: () =>
-      inTurn(userId, () => (folder.exists ? folder.list().map(({ name }) => name.replace(/\.\w+$/, '')) : [])),
     erase: () => inTurn(userId, () => discard(folder)),
   };
 }

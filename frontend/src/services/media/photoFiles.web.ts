@@ -44,7 +44,6 @@ export function photoFiles(userId: string): PhotoFiles {
         return del(key, store);
       }),
 
-    names: async () => (await ownKeys()).map((key) => key.slice(prefix.length)),
     erase: async () => delMany(await ownKeys(), store),
   };
 }

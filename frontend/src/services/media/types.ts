@@ -10,7 +10,6 @@ export interface PhotoFiles {
   /** The photo as an upright, shrunken JPEG, made on first use. Rejects with `UnusablePhoto` if there can be none. */
   prepare: (name: string) => Promise<{ uri: string; part: FilePart }>;
   remove: (name: string) => Promise<void>;
-  names: () => Promise<string[]>;
   erase: () => Promise<void>;
 }
 

@@ -1,0 +1,34 @@
+import { api } from '../api/api';
+import { photoFiles } from '../media/photoFiles';
+import { currentSession } from '../session/credentials';
+import { exclusive } from '../storage/exclusive';
+import { keyValue } from '../storage/keyValue';
+import { createOutbox, type Outbox } from './outbox';
+
+let open: { userId: string; outbox: Outbox } | undefined;
+
+/** The one queue that the screens and the background task share. */
+export function outboxOf(userId: string): Outbox {
+  if (open?.userId === userId) return open.outbox;
+  open?.outbox.stop();
+  const outbox = createOutbox({
+    userId,
+    api,
+    store: keyValue,
+    photos: photoFiles(userId),
+    exclusive,
+    now: Date.now,
+    after: (ms, run) => {
+      const timer = setTimeout(run, ms);
+      return () => clearTimeout(timer);
+    },
+  });
+  open = { userId, outbox };
+  return outbox;
+}
+
+currentSession.listen((session) => {
+  if (session) return;
+  open?.outbox.stop();
+  open = undefined;
+});

@@ -1,0 +1,130 @@
+import { isBlank } from '@campus/domain/rules/text';
+import type { ReportDetail } from '@campus/domain/schemas/report';
+import type { Api } from '../api/client';
+import { isRefusal, Refused } from '../api/failures';
+import { UnusablePhoto, type PhotoFiles } from '../media/types';
+import {
+  backedOff,
+  expectedPhotos,
+  UNTRIED,
+  withConfirmedPhotos,
+  withPhoto,
+  type QueuedReport,
+  type Step,
+} from './item';
+
+export interface Courier {
+  userId: string;
+  api: Api;
+  photos: Pick<PhotoFiles, 'prepare' | 'remove'>;
+  now: () => number;
+}
+
+export interface Outcome {
+  /** Applied to the item as it stands by then, since the user may have changed it meanwhile. Null removes it. */
+  change: (item: QueuedReport) => QueuedReport | null;
+  report?: ReportDetail;
+}
+
+const ageOf = (time: number, { now }: Courier): number => Math.max(0, Math.round(now() - time));
+
+async function create(sent: QueuedReport, courier: Courier): Promise<Outcome> {
+  const { clientId, categoryId, destination, text, anonymous, location, locationNote, locationOff } = sent;
+  const report = await courier.api('createReport', {
+    asUser: courier.userId,
+    params: { id: sent.orgId },
+    body: {
+      ...{ clientId, categoryId, destination, text, anonymous, locationNote, locationOff },
+      ...(location && {
+        lat: location.lat,
+        lon: location.lon,
+        accuracyM: location.accuracyM,
+        locationSource: location.source,
+        locatedAgoMs: ageOf(location.at, courier),
+      }),
+      fileRefs: isBlank(text) ? sent.photos.flatMap(({ fileRef }) => fileRef ?? []) : [],
+      expectedPhotos: expectedPhotos(sent),
+      writtenAgoMs: ageOf(sent.writtenAt, courier),
+    },
+  });
+  if (report.clientId !== clientId) throw new Error('The reply is about another report.');
+
+  // After a lost reply this is the first attempt's report, which lacks a fix that came since.
+  const hasLocation =
+    report.lat === location?.lat && report.lon === location.lon && report.accuracyM === location.accuracyM;
+  const locationAt = location && (hasLocation || location.source !== 'gps') ? location.at : null;
+  const delivered = { reportId: report.id, expectedPhotos: report.expectedPhotos, locationAt };
+  return { report, change: (item) => withConfirmedPhotos({ ...item, ...UNTRIED, delivered }, report) };
+}
+
+async function amend(sent: QueuedReport, reportId: string, courier: Courier): Promise<Outcome> {
+  const { location } = sent;
+  const delivered = { reportId, expectedPhotos: expectedPhotos(sent), locationAt: location?.at ?? null };
+  const fix =
+    location && location.at !== sent.delivered?.locationAt
+      ? {
+          lat: location.lat,
+          lon: location.lon,
+          accuracyM: location.accuracyM,
+          locatedAgoMs: ageOf(location.at, courier),
+        }
+      : undefined;
+  const report = await courier.api('amendReport', {
+    asUser: courier.userId,
+    params: { id: reportId },
+    body: { fix, expectedPhotos: delivered.expectedPhotos },
+  });
+  return { report, change: (item) => ({ ...item, ...UNTRIED, delivered }) };
+}
+
+async function attempt(
+  item: QueuedReport,
+  step: Step,
+  courier: Courier,
+  onProgress: (fraction: number) => void,
+): Promise<Outcome> {
+  const { api, userId: asUser } = courier;
+  if (step.kind === 'upload') {
+    const { part } = await courier.photos.prepare(step.photo.name);
+    const { fileRef } = await api('uploadPhoto', { asUser, params: { id: item.orgId }, file: part, onProgress });
+    return { change: (current) => withPhoto(current, step.photo.name, { fileRef }) };
+  }
+  if (!item.delivered) return create(item, courier);
+  const id = item.delivered.reportId;
+  if (step.kind !== 'attach') return amend(item, id, courier);
+
+  const fileRef = step.photo.fileRef ?? '';
+  const report = await api('attachPhoto', { asUser, params: { id }, body: { fileRef } });
+  if (!report.photos.some((photo) => photo.fileRef === fileRef)) throw new Error('The reply does not list the photo.');
+  return { report, change: (current) => withConfirmedPhotos(current, report) };
+}
+
+function afterFailure(item: QueuedReport, step: Step, error: unknown, now: number): QueuedReport | null {
+  if (isRefusal(error, 'report_withdrawn', 'already_withdrawn')) return null;
+
+  const photo = 'photo' in step ? step.photo : undefined;
+  if (isRefusal(error, 'unknown_file')) {
+    // The server has cleaned up an upload that waited too long, so it goes again.
+    const stale = item.photos.filter(({ name, attached }) => (photo ? name === photo.name : !attached));
+    return stale.reduce((next, { name }) => withPhoto(next, name, { fileRef: null }), item);
+  }
+
+  // A 401 is no verdict on the report: it waits for its writer to sign in again.
+  const final = error instanceof UnusablePhoto || (error instanceof Refused && error.code !== 'no_session');
+  const change = final
+    ? { refusal: { code: error instanceof Refused ? error.code : 'bad_photo', message: error.message } }
+    : backedOff(photo ?? item, now);
+  return photo ? withPhoto(item, photo.name, change) : { ...item, ...change };
+}
+
+/** Makes one request for a queued report. Never rejects. */
+export function takeStep(
+  item: QueuedReport,
+  step: Step,
+  courier: Courier,
+  onProgress: (fraction: number) => void,
+): Promise<Outcome> {
+  return attempt(item, step, courier, onProgress).catch((error: unknown) => ({
+    change: (current) => afterFailure(current, step, error, courier.now()),
+  }));
+}
