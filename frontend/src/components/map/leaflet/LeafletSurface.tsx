@@ -1,0 +1,37 @@
+import type { Place } from '@campus/domain/schemas/place';
+import { type ComponentType, type ReactElement, useImperativeHandle, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { captureView } from '../captureView';
+import type { SurfaceProps } from '../surface';
+import type { LeafletViewProps } from './LeafletView';
+
+const revisions = new WeakMap<Place[], number>();
+let lastRevision = 0;
+
+function revisionOf(places: Place[]): number {
+  if (!revisions.has(places)) revisions.set(places, (lastRevision += 1));
+  return revisions.get(places) ?? lastRevision;
+}
+
+interface Props extends SurfaceProps {
+  /** Handed in, because a browser loads it late. */
+  view: ComponentType<LeafletViewProps>;
+}
+
+export function LeafletSurface({ view: LeafletView, campus, scene, ref, ...events }: Props): ReactElement {
+  const frame = useRef<View>(null);
+  useImperativeHandle(ref, () => ({ snapshot: () => captureView(frame) }), []);
+
+  return (
+    <View ref={frame} collapsable={false} style={StyleSheet.absoluteFill}>
+      <LeafletView
+        {...events}
+        scene={scene}
+        tileUrl={campus.tileUrl}
+        placesRevision={revisionOf(campus.places)}
+        loadPlaces={() => Promise.resolve(campus.places)}
+        dom={{ style: { flex: 1 }, nestedScrollEnabled: scene.interactive }}
+      />
+    </View>
+  );
+}
