@@ -24,9 +24,12 @@ function rankOf(name: string, words: string[], phrase: string): number | undefin
  */
 export function placeSearch<P extends { name: string }>(places: readonly P[]): (query: string) => P[] {
   // Shortest first, so that within a rank "Library" comes before "Library Annex" with no sort per keystroke.
-  const index = places
-    .map((place) => ({ place, name: ` ${wordsOf(place.name).join(' ')}` }))
-    .sort((a, b) => a.name.length - b.name.length || Number(a.name > b.name) - Number(a.name < b.name));
+  const byLength: { place: P; name: string }[][] = [];
+  for (const place of places) {
+    const name = ` ${wordsOf(place.name).join(' ')}`;
+    (byLength[name.length] ??= []).push({ place, name });
+  }
+  const index = byLength.flat();
 
   return (query) => {
     const words = wordsOf(query.slice(0, LIMITS.placeName));

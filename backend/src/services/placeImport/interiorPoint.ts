@@ -3,12 +3,17 @@ import type { LatLon, Outline } from '@campus/domain/rules/geo';
 type Polygon = Outline[number];
 type Ring = Polygon[number];
 
-function edgesOf(ring: Ring): [Ring[number], Ring[number]][] {
-  return ring.slice(1).map((to, index) => [ring[index] ?? to, to]);
+function forEachEdge(ring: Ring, visit: (x1: number, y1: number, x2: number, y2: number) => void): void {
+  ring.forEach((to, index) => {
+    const from = ring[index - 1];
+    if (from) visit(from[0], from[1], to[0], to[1]);
+  });
 }
 
 function area([outer = []]: Polygon): number {
-  return Math.abs(edgesOf(outer).reduce((sum, [[x1, y1], [x2, y2]]) => sum + (x2 - x1) * (y1 + y2), 0));
+  let sum = 0;
+  forEachEdge(outer, (x1, y1, x2, y2) => (sum += (x2 - x1) * (y1 + y2)));
+  return Math.abs(sum);
 }
 
 /**
@@ -25,17 +30,21 @@ export function interiorPoint(outline: Outline): LatLon {
 
   // Halfway between the two corners nearest the middle, so that the line never runs along a wall.
   let [below, above] = [south, north];
-  for (const [, y] of polygon.flat()) {
-    if (y <= (south + north) / 2) below = Math.max(below, y);
-    else above = Math.min(above, y);
+  for (const ring of polygon) {
+    forEachEdge(ring, (_, y) => {
+      if (y <= (south + north) / 2) below = Math.max(below, y);
+      else above = Math.min(above, y);
+    });
   }
   const lat = (below + above) / 2;
 
-  const crossings = polygon
-    .flatMap(edgesOf)
-    .filter(([[, y1], [, y2]]) => y1 > lat !== y2 > lat)
-    .map(([[x1, y1], [x2, y2]]) => x1 + ((lat - y1) / (y2 - y1)) * (x2 - x1))
-    .sort((a, b) => a - b);
+  const crossings: number[] = [];
+  for (const ring of polygon) {
+    forEachEdge(ring, (x1, y1, x2, y2) => {
+      if (y1 > lat !== y2 > lat) crossings.push(x1 + ((lat - y1) / (y2 - y1)) * (x2 - x1));
+    });
+  }
+  crossings.sort((a, b) => a - b);
 
   let lon = outer[0]?.[0] ?? 0;
   let widest = -1;

@@ -41,7 +41,9 @@ function readGeometry(geometry: JsonObject, label: Label): Entry {
     };
   let precise = false;
   const position = (value: unknown): Position => {
-    const [lon, lat] = Array.isArray(value) ? value.slice(0, 2).map(unquoted) : [];
+    const pair: unknown[] = Array.isArray(value) ? value : [];
+    const lon = unquoted(pair[0]);
+    const lat = unquoted(pair[1]);
     if (typeof lon !== 'number' || typeof lat !== 'number')
       throw badEntry(label, 'a position is not a pair of numbers.');
     precise ||= hasThreeDecimals(lon) || hasThreeDecimals(lat);

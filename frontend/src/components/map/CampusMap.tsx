@@ -37,6 +37,11 @@ function pause(ms: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, ms));
 }
 
+/** Whether there is anything to see without the campus's own places. */
+export function hasStreets(campus: Campus): boolean {
+  return Boolean(campus.tileUrl) || usesSystemMap();
+}
+
 export function CampusMap(props: Props): ReactElement {
   const { campus, markers = [], trail = [], focus, focusKey, inset = NO_INSET, interactive = true } = props;
   const { onPick, onMarkerPress, label, style, ref } = props;
@@ -51,7 +56,7 @@ export function CampusMap(props: Props): ReactElement {
   const wholeCampus = useMemo(() => campusBounds(campus.places), [campus.places]);
   const boundsKey = JSON.stringify(boundsAround(focus ?? markers) ?? wholeCampus ?? boundsAround(markers));
   const bounds = useMemo(() => JSON.parse(boundsKey) as Bounds | null, [boundsKey]);
-  const blank = !bounds && !campus.tileUrl && !usesSystemMap();
+  const blank = !bounds && !hasStreets(campus);
 
   const drawn = useRef(false);
   const onDrawn = useCallback(() => void (drawn.current = true), []);
@@ -91,7 +96,7 @@ export function CampusMap(props: Props): ReactElement {
       style={[styles.frame, { backgroundColor: palette.ground }, style]}
     >
       {blank ? (
-        <MapNotice>This campus has no places on its map yet.</MapNotice>
+        <MapNotice>There is no campus map yet.</MapNotice>
       ) : (
         <View style={StyleSheet.absoluteFill}>
           <MapSurface

@@ -7,7 +7,7 @@ import { COLUMN_WIDTH, radius, space, themedStyles, TOUCH_TARGET } from '@/theme
 import { formatPoint } from './formatPoint';
 import { Button } from '../common/Button';
 import { AppText } from '../common/AppText';
-import { CampusMap } from './CampusMap';
+import { CampusMap, hasStreets } from './CampusMap';
 import { MapButton } from './MapButton';
 import { PlaceSearch } from './PlaceSearch';
 import type { Campus, MapMarker, PickedPoint } from './types';
@@ -27,6 +27,12 @@ interface Props {
 
 function isOnCampus(point: LatLon, places: Place[]): boolean {
   return places.length === 0 || places.some((place) => metresBetween(point, place) <= ON_CAMPUS_M);
+}
+
+function hintFor(campus: Campus, point: LatLon | null, here: LatLon | null): string {
+  if (point) return 'Tap the map or drag the pin to move it.';
+  if (campus.places.length > 0) return 'Tap the map, or search for a place.';
+  return here || hasStreets(campus) ? 'Tap the map.' : 'Allow location to get a map of where you are.';
 }
 
 function Picker({ title, campus, value, here, onDone, onClose }: Omit<Props, 'visible'>): ReactElement {
@@ -80,9 +86,7 @@ function Picker({ title, campus, value, here, onDone, onClose }: Omit<Props, 'vi
             </AppText>
           </View>
           <AppText variant="small" tone="muted" style={styles.hint}>
-            {point
-              ? 'Tap the map or drag the pin to move it.'
-              : `Tap the map${places.length > 0 ? ', or search for a place' : ''}.`}
+            {hintFor(campus, point, here)}
           </AppText>
           <Button
             label="Use this location"

@@ -126,9 +126,9 @@ export function layOutLabels(visible: readonly Footprint[], viewport: Viewport):
     const size = { width: Math.ceil(Math.max(...lines.map(widthOf))), height: lines.length * LABEL_FONT.lineHeight };
     const boxAt = (drop: number): Box => ({ left: x - size.width / 2, top: y + drop, ...size });
     const usual = place.outline ? -size.height / 2 : GAP;
-    const drops = marked.has(place)
-      ? [usual, GAP + 1, 18, 30, -size.height - GAP, -size.height - PIN_SIZE - GAP]
-      : [usual];
+    const beside = [GAP + 1, -size.height - GAP];
+    const aroundPin = [18, 30, -size.height - PIN_SIZE - GAP];
+    const drops = [usual, ...(air === 0 ? beside : []), ...(marked.has(place) ? aroundPin : [])];
     const drop = drops.find((each) => fitsIn(boxAt(each), area) && !taken.some((box) => collides(box, boxAt(each))));
     if (drop === undefined) continue;
     const { left, top, width, height } = boxAt(drop);

@@ -9,7 +9,7 @@ export function useMapPalette(): MapPalette {
     () => ({
       dark,
       ground: dark ? colors.page : colors.fill,
-      grid: dark ? colors.card : colors.hairline,
+      grid: `${colors.hairline}${dark ? '55' : '88'}`,
       // See-through, so that streets show under a building and overlapping buildings both show.
       building: `${colors.brand.solid}${dark ? '38' : '1F'}`,
       wall: colors.outline,

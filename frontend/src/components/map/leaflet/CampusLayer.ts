@@ -9,6 +9,8 @@ import { paintGrid, paintPlaces } from './paintCampus';
 
 /** Painted beyond each edge, as a share of the view, so that a drag uncovers buildings and not a blank. */
 const OVERHANG = 0.3;
+/** A smaller map sits in a scrolling page: it gets no zoom buttons and leaves the wheel to the page. */
+export const ROOMY_HEIGHT_PX = 300;
 
 function boundsOf(box: L.LatLngBounds): Bounds {
   return { south: box.getSouth(), west: box.getWest(), north: box.getNorth(), east: box.getEast() };
@@ -71,7 +73,8 @@ export class CampusLayer {
     const { x: width, y: height } = this.map.getSize();
     const floor = height - inset.bottom;
     const scaleBar: Box = { left: 0, top: floor - 30, width: 110, height: 30 };
-    const buttons: Box = { left: width - 60, top: floor - 170, width: 60, height: 170 };
+    const stack = height >= ROOMY_HEIGHT_PX ? 160 : 60;
+    const buttons: Box = { left: width - 60, top: floor - stack, width: 60, height: stack };
     const labels = layOutLabels(visible, {
       area: { left: 4, top: inset.top + 4, width: width - 8, height: floor - inset.top - 8 },
       project: ({ lat, lon }) => this.map.latLngToContainerPoint([lat, lon]),

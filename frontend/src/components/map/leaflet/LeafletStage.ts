@@ -1,14 +1,12 @@
 import type { Place } from '@campus/domain/schemas/place';
 import * as L from 'leaflet';
 import type { Scene, SceneEvents } from '../surface';
-import { CampusLayer } from './CampusLayer';
+import { CampusLayer, ROOMY_HEIGHT_PX } from './CampusLayer';
 import { element } from './element';
 import { MarkerLayer } from './MarkerLayer';
 
 const ZOOM = { world: 2, leastForPicking: 11, closestFit: 17.5, most: 21, lastTile: 19 };
 const FIT_MARGIN_PX = 16;
-/** A smaller map sits in a scrolling page: it gets no zoom buttons and leaves the wheel to the page. */
-const ROOMY_HEIGHT_PX = 300;
 /** Leaflet's zoom animation ends on a timer of 250 ms, which throws if the map is gone by then. */
 const ZOOM_ANIMATION_MS = 300;
 

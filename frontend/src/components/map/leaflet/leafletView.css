@@ -11,7 +11,7 @@
   height: 100%;
   background: var(--map-ground);
   color: var(--map-text);
-  font-family: system-ui, sans-serif;
+  font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
   outline-offset: -3px;
 }
 

@@ -7,7 +7,9 @@ import { Row } from '@/components/common/Layout';
 import { ConfirmSheet } from '@/components/common/Sheet';
 import { AppText } from '@/components/common/AppText';
 import { Field } from '@/components/common/Field';
+import { formatPoint } from '@/components/map/formatPoint';
 import { useRemovePlace, useSavePlace } from '@/hooks/usePlaces';
+import { usePosition } from '@/hooks/usePosition';
 import { type PlaceDraft, readDraft } from './placeDraft';
 
 interface Props {
@@ -22,6 +24,7 @@ export function PlaceEditor({ draft, onChange, onPositionTyped, onClose }: Props
   const { place } = draft;
   const save = useSavePlace(place?.id);
   const remove = useRemovePlace();
+  const { fix } = usePosition();
   const [tried, setTried] = useState(false);
   const [removing, setRemoving] = useState(false);
   const { fields, errors } = readDraft(draft);
@@ -58,6 +61,14 @@ export function PlaceEditor({ draft, onChange, onPositionTyped, onClose }: Props
         onSubmitEditing={submit}
         error={tried ? errors.position : undefined}
       />
+      {!place && fix && (
+        <Button
+          label="Use my position"
+          icon="my-location"
+          variant="outlined"
+          onPress={() => typePosition(formatPoint(fix))}
+        />
+      )}
       <ErrorCallout error={save.error} />
       <Button label="Save place" busy={save.isPending} onPress={submit} />
       <Row wrap style={{ justifyContent: 'space-around' }}>

@@ -51,7 +51,11 @@ export function PlacesOverview({ outcome, onAdd, onPreview }: Props): ReactEleme
       </View>
       <ErrorCallout error={error} onRetry={retry} />
       {refusal && <Callout tone="danger" icon="error-outline" text={refusal} />}
-      <View role="status">{outcome && !refusal && <Callout tone="safe" icon="check" text={outcome} />}</View>
+      {outcome && !refusal && (
+        <View role="status">
+          <Callout tone="safe" icon="check" text={outcome} />
+        </View>
+      )}
       <Button label="Import a file" icon="upload-file" busy={previewing.isPending} onPress={() => void chooseFile()} />
       <Button label="Add a place" icon="add-location-alt" variant="outlined" onPress={onAdd} />
       <AppText variant="small" tone="muted">

@@ -56,7 +56,7 @@ export function PlacesScreen(): ReactElement {
         markers={point ? [{ id: 'place', kind: 'report', ...point }] : []}
         focus={view.focus}
         focusKey={view.key}
-        inset={{ top: space.md + TOUCH_TARGET, bottom: 0 }}
+        inset={{ top: incoming ? 0 : space.md + TOUCH_TARGET, bottom: 0 }}
         onPick={pick}
       />
       {task.kind === 'overview' && places.length > 0 && (
