@@ -1,0 +1,60 @@
+import { batteryStanding } from '@campus/domain/rules/battery';
+import type { Escort, EscortPoint } from '@campus/domain/schemas/escort';
+import type { Received } from './walk';
+
+type Patch = (list: Received[]) => Received[];
+
+const isBefore = (a: string, b: string): boolean => Date.parse(a) < Date.parse(b);
+
+/** An ended escort stays in the list, unseen, so that a slower and older reply cannot bring it back. */
+export function withEscort(next: Received): Patch {
+  return (list) => {
+    const known = list.find(({ escort }) => escort.id === next.escort.id);
+    if (!known) return [...list, next];
+    if (isBefore(next.escort.serverTime, known.escort.serverTime)) return list;
+    return list.map((item) => (item === known ? next : item));
+  };
+}
+
+export function withPoints(points: ReadonlyMap<string, EscortPoint>): Patch {
+  return (list) =>
+    list.map((item) => {
+      const { escort } = item;
+      const lastPoint = points.get(escort.id);
+      if (!lastPoint || (escort.lastPoint && isBefore(lastPoint.at, escort.lastPoint.at))) return item;
+      return { ...item, escort: { ...escort, lastPoint } };
+    });
+}
+
+export function needsAcknowledging({ status, alarm }: Escort): boolean {
+  return status === 'alarm' && !alarm?.acknowledgedAt;
+}
+
+function urgency(escort: Escort): number {
+  const { status, signalLost, lastPoint } = escort;
+  const signs = [
+    needsAcknowledging(escort),
+    status === 'alarm',
+    status === 'overdue',
+    signalLost,
+    batteryStanding(lastPoint?.batteryPct) === 'critical',
+    true,
+  ];
+  return signs.indexOf(true);
+}
+
+export function watchOrder(list: Received[]): Received[] {
+  return list
+    .filter(({ escort }) => escort.status !== 'completed' && escort.status !== 'cancelled')
+    .map((item) => ({
+      item,
+      rank: urgency(item.escort),
+      time: Date.parse(item.escort.alarm?.raisedAt ?? item.escort.deadline),
+    }))
+    .sort((a, b) => a.rank - b.rank || a.time - b.time)
+    .map(({ item }) => item);
+}
+
+export function unacknowledged(list: Received[]): Received[] {
+  return watchOrder(list.filter(({ escort }) => needsAcknowledging(escort)));
+}

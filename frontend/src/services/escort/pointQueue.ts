@@ -1,0 +1,44 @@
+import { escortPointSchema, type EscortPoint } from '@campus/domain/schemas/escort';
+import * as z from 'zod';
+import { exclusive } from '../storage/exclusive';
+import { keyValue } from '../storage/keyValue';
+import { accountRecords } from '../storage/records';
+
+/** Over eight hours of walking. Beyond it, the oldest go. */
+const MOST_POINTS = 2000;
+const ID = 'waiting';
+
+const queueSchema = z.object({ escortId: z.string(), points: z.array(escortPointSchema) });
+
+interface PointQueue {
+  /** Newest first. */
+  read: () => Promise<EscortPoint[]>;
+  /** Takes them oldest first, as they were made. */
+  add: (points: EscortPoint[]) => Promise<void>;
+  remove: (points: EscortPoint[]) => Promise<void>;
+  clear: () => Promise<void>;
+}
+
+/** The points of one escort that the server has not confirmed. */
+export function pointQueue(userId: string, escortId: string): PointQueue {
+  const records = accountRecords(keyValue, userId, 'escortPoints', queueSchema);
+  const read = async (): Promise<EscortPoint[]> => {
+    const stored = await records.get(ID);
+    return stored?.escortId === escortId ? stored.points : [];
+  };
+  const change = (edit: (points: EscortPoint[]) => EscortPoint[]): Promise<void> =>
+    exclusive('escort-points', async () => {
+      const points = edit(await read());
+      await (points.length > 0 ? records.set(ID, { escortId, points }) : records.remove(ID));
+    });
+
+  return {
+    read,
+    add: (points) => change((waiting) => [...[...points].reverse(), ...waiting].slice(0, MOST_POINTS)),
+    remove: (points) => {
+      const sent = new Set(points.map(({ at }) => at));
+      return change((waiting) => waiting.filter(({ at }) => !sent.has(at)));
+    },
+    clear: () => change(() => []),
+  };
+}
