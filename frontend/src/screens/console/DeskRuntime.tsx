@@ -1,3 +1,8 @@
+import { useChimeForMissedReports, useReportEvents } from '@/hooks/useReportEvents';
+
+/** Mounted for as long as anyone is signed in, staff or not. */
 export function DeskRuntime(): null {
+  useReportEvents();
+  useChimeForMissedReports();
   return null;
 }

@@ -1,0 +1,42 @@
+import type { categoryChange, newCategory, organizationChange } from '@campus/domain/schemas/organization';
+import { useMutation, useQueryClient, type QueryKey, type UseMutationResult } from '@tanstack/react-query';
+import type * as z from 'zod';
+import { api } from '@/services/api/api';
+import { CATEGORIES_KEY } from './useCategories';
+import { ORGS_KEY, useOrg } from './useOrgs';
+
+export type AdminChange<Input = void> = UseMutationResult<unknown, Error, Input>;
+
+/** A change to the current organization, pending until what it changed has been read again. */
+export function useAdminChange<Input = void>(
+  queryKey: QueryKey,
+  send: (params: { id: string }, input: Input) => Promise<unknown>,
+): AdminChange<Input> {
+  const queryClient = useQueryClient();
+  const { id } = useOrg();
+  return useMutation({
+    mutationFn: (input) => send({ id }, input),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey }),
+  });
+}
+
+export function useChangeOrg(): AdminChange<z.input<typeof organizationChange>> {
+  return useAdminChange(ORGS_KEY, (params, body) => api('updateOrg', { params, body }));
+}
+
+export function useReplaceJoinCode(): AdminChange {
+  return useAdminChange(ORGS_KEY, (params) => api('replaceJoinCode', { params }));
+}
+
+export function useAddSuggestedCategories(): AdminChange {
+  return useAdminChange(CATEGORIES_KEY, (params) => api('addSuggestedCategories', { params }));
+}
+
+/** Adds a category, or changes the one with this id. */
+export function useSaveCategory(
+  id: string | undefined,
+): AdminChange<z.input<typeof newCategory> & z.input<typeof categoryChange>> {
+  return useAdminChange(CATEGORIES_KEY, (params, body) =>
+    id ? api('updateCategory', { params: { id }, body }) : api('createCategory', { params, body }),
+  );
+}

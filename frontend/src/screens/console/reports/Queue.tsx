@@ -1,0 +1,75 @@
+import { desksOf } from '@campus/domain/rules/access';
+import { MINUTE, SECOND } from '@campus/domain/rules/time';
+import type { Report } from '@campus/domain/schemas/report';
+import { memo, useState, type ReactElement } from 'react';
+import { ErrorCallout } from '@/components/common/Callout';
+import { Stack } from '@/components/common/Layout';
+import { PagedList } from '@/components/common/PagedList';
+import { EmptyState } from '@/components/common/States';
+import { OPEN_REPORTS, QueueFilters } from '@/components/console/QueueFilters';
+import { ReportCard } from '@/components/reports/ReportCard';
+import { useCategories } from '@/hooks/useCategories';
+import { useNow } from '@/hooks/useNow';
+import { useOrg } from '@/hooks/useOrgs';
+import { useQueue } from '@/hooks/useReports';
+import { useShortcuts } from '@/hooks/useShortcuts';
+
+interface Props {
+  selectedId: string | undefined;
+  /** Must keep its identity, or every row is drawn again with each new report. */
+  onOpen: (id: string) => void;
+}
+
+interface RowProps extends Pick<Props, 'onOpen'> {
+  report: Report;
+  selected: boolean;
+}
+
+function TickingCard({ report, selected, onOpen }: RowProps): ReactElement {
+  const countsSeconds = report.status === 'submitted' && Date.now() - Date.parse(report.createdAt) < MINUTE;
+  const now = useNow(countsSeconds ? SECOND : 15 * SECOND);
+  return <ReportCard report={report} side="desk" now={now} selected={selected} onPress={() => onOpen(report.id)} />;
+}
+
+const QueueRow = memo(TickingCard);
+
+export function Queue({ selectedId, onOpen }: Props): ReactElement {
+  const { role } = useOrg();
+  const [filter, setFilter] = useState(OPEN_REPORTS);
+  const categories = useCategories().data ?? [];
+  // A search looks beyond the open reports, since what is sought is often over.
+  const searchesAll = Boolean(filter.q) && filter.status === 'open';
+  const queue = useQueue(searchesAll ? { ...filter, status: undefined } : filter);
+  const narrowed = Boolean(filter.q ?? filter.destination ?? filter.categoryId) || filter.status !== 'open';
+
+  function step(by: number): void {
+    const reports = queue.data ?? [];
+    const next = reports[Math.max(0, reports.findIndex(({ id }) => id === selectedId) + by)];
+    if (next) onOpen(next.id);
+  }
+  useShortcuts({ ArrowDown: () => step(1), ArrowUp: () => step(-1) });
+
+  return (
+    <Stack fill gap="xs" role="region" aria-label="Queue">
+      <QueueFilters
+        filter={filter}
+        desks={desksOf(role)}
+        categories={categories}
+        onChange={(change) => setFilter((before) => ({ ...before, ...change }))}
+      />
+      <PagedList
+        query={queue}
+        keyOf={({ id }) => id}
+        renderItem={(report) => <QueueRow report={report} selected={report.id === selectedId} onOpen={onOpen} />}
+        header={queue.data && queue.error ? <ErrorCallout error={queue.error} onRetry={queue.refetch} /> : null}
+        empty={
+          narrowed ? (
+            <EmptyState icon="search-off" title="No reports match" hint="Change the search or the filters." />
+          ) : (
+            <EmptyState icon="inbox" title="No open reports" hint="New ones appear here at once, with a sound." />
+          )
+        }
+      />
+    </Stack>
+  );
+}

@@ -1,0 +1,93 @@
+import type { Photo, Report } from '@campus/domain/schemas/report';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { Row, Stack } from '@/components/common/Layout';
+import { Sheet } from '@/components/common/Sheet';
+import { Touchable } from '@/components/common/Touchable';
+import { CampusMap } from '@/components/map/CampusMap';
+import { formatPoint } from '@/components/map/formatPoint';
+import type { MapMarker } from '@/components/map/types';
+import { Fact } from '@/components/reports/Fact';
+import { StatusBadge } from '@/components/reports/StatusBadge';
+import { DESK_NAMES, joinFacts, photosArriving, placeLine, placeName, timesLine } from '@/components/reports/wording';
+import { useCampusMap } from '@/hooks/useCampusMap';
+import { useNow } from '@/hooks/useNow';
+import { radius, space } from '@/theme';
+import { Thumbnail } from './ServerPhoto';
+
+/** A still map, which the thread can scroll over. A press opens one that moves. */
+function ReportMap({ pin, place }: { pin: MapMarker; place: string }): ReactElement {
+  const campus = useCampusMap();
+  const [enlarged, setEnlarged] = useState(false);
+  const map = { campus, markers: [pin], label: `Map of the report's position: ${place}` };
+  return (
+    <Stack gap="xs" style={styles.half}>
+      <Touchable aria-label="Enlarge the map" onPress={() => setEnlarged(true)}>
+        <CampusMap {...map} interactive={false} style={styles.map} />
+      </Touchable>
+      <AppText variant="tiny" tone="muted" selectable>
+        {formatPoint(pin)}
+      </AppText>
+      <Sheet visible={enlarged} title={place} onClose={() => setEnlarged(false)}>
+        <CampusMap {...map} style={[styles.map, styles.largeMap]} />
+      </Sheet>
+    </Stack>
+  );
+}
+
+export function OriginalReport({
+  report,
+  onOpenPhoto,
+}: {
+  report: Report;
+  onOpenPhoto: (photo: Photo) => void;
+}): ReactElement {
+  const now = useNow();
+  const { id, lat, lon, accuracyM, text, photos } = report;
+  const arriving = photosArriving(report);
+  return (
+    <Card style={styles.card}>
+      <Row wrap>
+        <AppText variant="heading" role="heading" aria-level={2} style={styles.title}>
+          {report.categoryName}
+        </AppText>
+        <StatusBadge status={report.status} />
+      </Row>
+      <View style={styles.halves}>
+        <Stack gap="sm" style={styles.half}>
+          {text !== '' && <AppText selectable>{text}</AppText>}
+          {photos.length > 0 && (
+            <Row wrap>
+              {photos.map((photo, index) => (
+                <Thumbnail key={photo.id} photo={photo} label={`Photo ${index + 1}`} height={96} onOpen={onOpenPhoto} />
+              ))}
+            </Row>
+          )}
+          {arriving && <Fact icon="downloading" text={arriving} tone="brand" />}
+          <Fact icon={lat === null ? 'location-off' : 'place'} text={placeLine(report, now)} tone="neutral" />
+          <Fact
+            icon={report.anonymous ? 'visibility-off' : 'person'}
+            text={joinFacts(report.reporterName, `to ${DESK_NAMES[report.destination]}`, timesLine(report, now))}
+          />
+        </Stack>
+        {lat !== null && lon !== null && (
+          <ReportMap
+            pin={{ id, kind: 'report', lat, lon, accuracyM }}
+            place={placeName(report) || 'Reported position'}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm, padding: space.lg },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  halves: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
+  map: { height: 170, borderRadius: radius.inner },
+  largeMap: { height: 420 },
+});
