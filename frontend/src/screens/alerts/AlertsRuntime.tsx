@@ -1,3 +1,6 @@
+import { useLiveAlerts } from '@/hooks/useAlerts';
+
 export function AlertsRuntime(): null {
+  useLiveAlerts();
   return null;
 }
