@@ -1,0 +1,19 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { api } from '@/services/api/api';
+import { photoFiles } from '@/services/media/photoFiles';
+import { dropSession } from '@/services/session/credentials';
+import { keyValue } from '@/services/storage/keyValue';
+import { eraseAccountRecords } from '@/services/storage/records';
+import { useAccount } from './useAccount';
+
+export function useDeleteAccount(): UseMutationResult<void, Error, void> {
+  const userId = useAccount().user.id;
+  return useMutation({
+    mutationFn: async () => {
+      await api('deleteMe');
+      // The closed socket may have ended the session before this reply came, so the erasing goes by id.
+      await dropSession();
+      await Promise.all([eraseAccountRecords(keyValue, userId), photoFiles(userId).erase()]);
+    },
+  });
+}
