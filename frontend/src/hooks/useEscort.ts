@@ -14,6 +14,7 @@ import { PRESS_RETRY_MS, retryPresses } from '@/services/escort/delivery';
 import { trackingAccess, type TrackingAccess } from '@/services/escort/trackingAccess';
 import { hasPendingPress, type Walk } from '@/services/escort/walk';
 import { cancelWalk, reconcileWalk, startWalk, trackFromHere } from '@/services/escort/walkerActions';
+import { justEnded } from '@/services/escort/walkState';
 import { currentWalk } from '@/services/escort/walkStore';
 import { notifier } from '@/services/notifications/notifier';
 import { inBackground } from '@/utils/inBackground';
@@ -61,7 +62,12 @@ export function useWalkSync(): void {
 }
 
 export function useEscort(id: string): UseQueryResult<Escort> {
-  const query = useQuery({ queryKey: ['escort', 'one', id], queryFn: () => api('getEscort', { params: { id } }) });
+  const query = useQuery({
+    queryKey: ['escort', 'one', id],
+    queryFn: () => api('getEscort', { params: { id } }),
+    initialData: justEnded(id),
+    gcTime: 0,
+  });
   useServerEvent('escort:status', ({ escortId }) => void (escortId === id && query.refetch()));
   return query;
 }

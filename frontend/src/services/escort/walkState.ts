@@ -18,6 +18,11 @@ export const trackingOn = createWatched<boolean | undefined>(undefined);
 
 let lastEnded: Escort | undefined;
 
+/** The escort that has just ended here, so that its summary needs no signal. */
+export function justEnded(id: string): Escort | undefined {
+  return lastEnded?.id === id && lastEnded.endedAt !== null ? lastEnded : undefined;
+}
+
 /** Turns the tracker on or off to match the stored walk. */
 export function syncTracking(): Promise<void> {
   return exclusive('escort-tracker', async () => {

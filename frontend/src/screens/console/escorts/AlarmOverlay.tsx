@@ -1,3 +1,142 @@
-export function AlarmOverlay(): null {
-  return null;
+import { SECOND } from '@campus/domain/rules/time';
+import { useEffect, useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/components/common/Button';
+import { Callout, ErrorCallout } from '@/components/common/Callout';
+import { Stack } from '@/components/common/Layout';
+import { EmergencyHead } from '@/components/escort/EmergencyHead';
+import { EscortBadges } from '@/components/escort/EscortBadges';
+import { EscortFacts } from '@/components/escort/EscortFacts';
+import { destinationMarker, walkerMarkers } from '@/components/escort/markers';
+import { TopLayer } from '@/components/escort/TopLayer';
+import { alarmReason } from '@/components/escort/wording';
+import { CampusMap } from '@/components/map/CampusMap';
+import { useCampusMap } from '@/hooks/useCampusMap';
+import { useWalk } from '@/hooks/useEscort';
+import { useAcknowledgeAlarm, useAlarms } from '@/hooks/useEscortDesk';
+import { useNow } from '@/hooks/useNow';
+import { useOrg, useOrgs } from '@/hooks/useOrgs';
+import { useWatched } from '@/hooks/useWatched';
+import { deskSound } from '@/services/device/deskSound';
+import { serverNow, type Received } from '@/services/escort/walk';
+import { notifier } from '@/services/notifications/notifier';
+import { changePreferences } from '@/store/sessionStore';
+import { COLUMN_WIDTH, radius, space, themedStyles } from '@/theme';
+import { countOf, formatSpan } from '@/utils/format';
+import { inBackground } from '@/utils/inBackground';
+import { useOpenEscort } from './useOpenEscort';
+
+interface Props {
+  item: Received;
+  others: number;
+  onHide: () => void;
 }
+
+function Alarm({ item, others, onHide }: Props): ReactElement {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const { escort } = item;
+  const now = serverNow(item, useNow(SECOND));
+  const campus = useCampusMap();
+  const elsewhere = useOrg().id !== escort.orgId;
+  const orgName = useOrgs().data?.find(({ id }) => id === escort.orgId)?.name;
+  const muted = useWatched(deskSound.blocked);
+  const acknowledge = useAcknowledgeAlarm();
+  const open = useOpenEscort();
+
+  const respond = (): void => {
+    if (elsewhere) changePreferences({ orgId: escort.orgId });
+    open(escort.id);
+  };
+  const age = formatSpan(now - Date.parse(escort.alarm?.raisedAt ?? escort.serverTime));
+
+  return (
+    <View style={[styles.ground, { paddingTop: top }]}>
+      <View style={styles.column}>
+        <EmergencyHead
+          icon="warning"
+          title={`Escort alarm: ${escort.userName}`}
+          text={`${alarmReason(escort)} · ${age} ago${elsewhere ? ` · ${orgName}` : ''}`}
+        />
+        <View style={[styles.sheet, { paddingBottom: bottom }]}>
+          <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+            <EscortBadges escort={escort} />
+            <EscortFacts escort={escort} places={campus.places} now={now} />
+            <CampusMap
+              campus={campus}
+              markers={[...walkerMarkers(escort, true), destinationMarker(escort)]}
+              interactive={false}
+              label="Map of the last point"
+              style={styles.map}
+            />
+          </ScrollView>
+          <Stack gap="sm" style={styles.actions}>
+            {others > 0 && <Callout tone="danger" icon="warning" text={`${countOf(others, 'more alarm')} waiting.`} />}
+            {muted && (
+              <Callout
+                tone="caution"
+                icon="volume-off"
+                text="The browser is blocking the siren until you click this page."
+              />
+            )}
+            <ErrorCallout error={acknowledge.error} />
+            <Button
+              label="Acknowledge"
+              tone="danger"
+              size="large"
+              busy={acknowledge.isPending}
+              onPress={() => void acknowledge.mutateAsync(escort.id).then(respond, () => undefined)}
+            />
+            {acknowledge.isError && <Button label="Hide until the server is back" variant="bare" onPress={onHide} />}
+          </Stack>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+/** Covers every screen, and sounds, for as long as an alarm is unacknowledged. */
+export function AlarmOverlay(): ReactElement | null {
+  const { data = [], dataUpdatedAt } = useAlarms();
+  const walk = useWalk();
+  const [hiddenAt, setHiddenAt] = useState<number>();
+
+  // An officer who calls for help may be hiding: the phone in their own hand stays quiet.
+  const ownId = walk && (walk.meter || walk.lastPressAt > 0) ? walk.escort.id : undefined;
+  const alarms = hiddenAt === dataUpdatedAt ? [] : data.filter(({ escort }) => escort.id !== ownId);
+  const [first] = alarms;
+  const id = first?.escort.id;
+
+  useEffect(() => {
+    if (!id) return;
+    const stopSiren = deskSound.siren();
+    const notice = { id: `alarm-${id}`, title: 'Escort alarm', body: 'A walker needs security now.' };
+    inBackground(notifier.show({ ...notice, channel: 'emergency', link: `/console/escorts/${id}` }));
+    return () => {
+      stopSiren();
+      inBackground(notifier.cancel(notice.id));
+    };
+  }, [id]);
+
+  if (!first) return null;
+  return (
+    <TopLayer label="Escort alarm">
+      <Alarm key={id} item={first} others={alarms.length - 1} onHide={() => setHiddenAt(dataUpdatedAt)} />
+    </TopLayer>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  ground: { flex: 1, alignItems: 'center', backgroundColor: colors.alarmGround },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH },
+  sheet: {
+    flex: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  content: { flexGrow: 1, gap: space.md, padding: space.gutter, paddingBottom: 0 },
+  map: { minHeight: 160, borderRadius: radius.inner },
+  actions: { padding: space.gutter, paddingTop: space.md },
+}));

@@ -1,0 +1,70 @@
+import { batteryStanding, LOW_BATTERY_BELOW_PCT } from '@campus/domain/rules/battery';
+import { SLOW_INTERVAL_MS } from '@campus/domain/rules/pointCadence';
+import { isApproximate } from '@campus/domain/rules/geo';
+import type { ReactElement } from 'react';
+import { Callout } from '@/components/common/Callout';
+import { AccessProblem } from '@/components/escort/AccessProblem';
+import { usePowerStatus } from '@/hooks/useBattery';
+import { useTrackFromHere, useTrackingAccess } from '@/hooks/useEscort';
+import { useWatched } from '@/hooks/useWatched';
+import { isAlarmed, type Walk } from '@/services/escort/walk';
+import { trackingOn } from '@/services/escort/walkState';
+import { formatSpan } from '@/utils/format';
+
+const NOT_SHARED = 'Your position is not being shared.';
+
+/** The one thing that most limits what security can see, if there is any. */
+export function WalkProblem({ walk, now }: { walk: Walk; now: number }): ReactElement | null {
+  const access = useTrackingAccess();
+  const on = useWatched(trackingOn);
+  const battery = batteryStanding(usePowerStatus()?.pct);
+  const track = useTrackFromHere();
+  const { meter, cadence, escort } = walk;
+  const caution = { tone: 'caution', icon: 'location-searching' } as const;
+
+  if (walk.safeAt !== null) return null;
+  if (!meter && !track.isSuccess)
+    return (
+      <Callout
+        {...caution}
+        text="This escort began on another device, so this one is not sharing its position. Doing so can sharply reduce battery life."
+        action={{ label: 'Share from here', onPress: () => track.mutate() }}
+      />
+    );
+  if (access && access !== 'granted') return <AccessProblem access={access} lead={NOT_SHARED} />;
+  if (on === false)
+    return (
+      <Callout
+        tone="danger"
+        icon="location-off"
+        text={NOT_SHARED}
+        action={{ label: 'Try again', onPress: () => track.mutate() }}
+      />
+    );
+  if (walk.pointsFailed)
+    return (
+      <Callout
+        {...caution}
+        icon="cloud-off"
+        text="Your position is not reaching security. It is saved, and goes when the signal is back."
+      />
+    );
+  if (!cadence.last && !escort.lastPoint) return <Callout {...caution} text="Waiting for your first position." />;
+  if (cadence.last && now - cadence.last.at > 2 * SLOW_INTERVAL_MS)
+    return <Callout {...caution} text={`This phone has found no position for ${formatSpan(now - cadence.last.at)}.`} />;
+  if (battery === 'critical')
+    return (
+      <Callout tone="danger" icon="battery-alert" text="Your phone may die soon. Security sees your battery level." />
+    );
+  if (battery === 'low' && !isAlarmed(walk))
+    return (
+      <Callout
+        tone="caution"
+        icon="battery-2-bar"
+        text={`Below ${LOW_BATTERY_BELOW_PCT}%, updates slow to one a minute. Help still goes at once.`}
+      />
+    );
+  if (isApproximate(escort.lastPoint?.accuracyM))
+    return <Callout {...caution} text="Your location is approximate. Security sees only the area that you are in." />;
+  return null;
+}
