@@ -85,13 +85,15 @@ export function useDeskEscorts(): UseQueryResult<Received[]> {
 
 /** Unacknowledged alarms at all my security desks, oldest first. */
 export function useAlarms(): UseQueryResult<Received[]> {
-  useLiveList(ALARMS_KEY, (_, alarm) => alarm);
+  const desks = useOrgs().data?.filter(({ role }) => isSecurityStaff(role)) ?? [];
+  // A walker hears of their own alarm too, which makes it no alarm of theirs to answer.
+  useLiveList(ALARMS_KEY, ({ orgId }, alarm) => alarm && desks.some(({ id }) => id === orgId));
   return useQuery({
     ...LIVE,
     queryKey: ALARMS_KEY,
     queryFn: async () => (await allPages((query) => api('listAlarms', { query }))).map(received),
     select: unacknowledged,
-    enabled: Boolean(useOrgs().data?.some(({ role }) => isSecurityStaff(role))),
+    enabled: desks.length > 0,
     refetchInterval: CHECK_ALARMS_MS,
     refetchIntervalInBackground: true,
   });
