@@ -88,6 +88,8 @@ describe('a CSV file of places', () => {
     const rows = (count) => `name,lat,lon\n${`${ROW}\n`.repeat(count)}`;
     expect(read(rows(LIMITS.placesPerOrg)).places).toHaveLength(LIMITS.placesPerOrg);
     expectRefusal(rows(LIMITS.placesPerOrg + 1), /20,000 places/, 'too_large');
+    expectRefusal(rows(1) + '\n'.repeat(1_100_000), /rows, empty ones included/, 'too_large');
+    expectRefusal(`[${'{},'.repeat(LIMITS.placesPerOrg)}{}]`, /20,000 places/, 'too_large');
     expectRefusal(Buffer.alloc(LIMITS.importBytes + 1), /20 MB/, 'too_large');
   });
 });

@@ -36,8 +36,8 @@ export function badEntry({ where, name }: { where: string; name: string }, cause
   return badFile(`${where} (${quote(name)}): ${cause}`);
 }
 
-export function refuseIfTooMany({ entries, unnamed }: Reading): void {
-  if (entries.length + unnamed.length > LIMITS.placesPerOrg) {
+export function refuseIfTooMany(count: number): void {
+  if (count > LIMITS.placesPerOrg) {
     throw new Refusal('too_large', `A file can hold at most ${LIMITS.placesPerOrg.toLocaleString('en')} places.`);
   }
 }

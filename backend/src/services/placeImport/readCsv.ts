@@ -1,3 +1,4 @@
+import { Refusal } from '@campus/domain/contract/errors';
 import { isBlank } from '@campus/domain/rules/text';
 import Papa from 'papaparse';
 import { type Degrees, parseDegrees, splitPosition } from './degrees';
@@ -7,6 +8,8 @@ import { findNameColumn, findPositionColumns, NAME_HINT, type NameColumn, type P
 const DELIMITERS = [',', ';', '\t', '|'];
 /** The header is looked for in this much of the file's start. */
 const HEAD = { rows: 50, characters: 64 * 1024 };
+/** A whole sheet: spreadsheets sometimes save every empty row of one. */
+const MOST_ROWS = 1_048_577;
 const TOTAL = /^(grand )?totals?:?$/i;
 const REMARK = /^(#|```|(grand )?total\b|sum\b|source\b|notes?\b|exported\b|generated\b|\(?\d+ (rows|records)\b)/i;
 
@@ -88,6 +91,11 @@ export function readCsv(source: string): Reading {
     fastMode: false,
     step: ({ data: cells, errors }) => {
       rowIndex += 1;
+      if (rowIndex >= MOST_ROWS)
+        throw new Refusal(
+          'too_large',
+          `A file can have at most ${MOST_ROWS.toLocaleString('en')} rows, empty ones included.`,
+        );
       if (rowIndex <= header.rowIndex || cells.every(isBlank)) return;
       const where = `Row ${rowIndex + 1}`;
       if (errors.length > 0)
@@ -98,7 +106,7 @@ export function readCsv(source: string): Reading {
       const name = tidyName(cells[header.name.index] ?? '');
       if (name && !isRemark(cells, header)) reading.entries.push(readEntry(cells, { where, name }, header));
       else reading.unnamed.push(where);
-      refuseIfTooMany(reading);
+      refuseIfTooMany(reading.entries.length + reading.unnamed.length);
     },
   });
   return reading;

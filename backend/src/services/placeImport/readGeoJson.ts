@@ -19,6 +19,7 @@ function featuresOf(text: string): JsonObject[] {
   }
   const features = Array.isArray(root) ? root : asObject(root).type === 'Feature' ? [root] : asObject(root).features;
   if (!Array.isArray(features)) throw badFile('The file is JSON but not GeoJSON: it has no list of features.');
+  refuseIfTooMany(features.length);
   return features.map(asObject);
 }
 
@@ -108,7 +109,6 @@ export function readGeoJson(text: string): Reading {
       .find(Boolean);
     if (name) reading.entries.push(readFeature(asObject(feature.geometry), { where, name }));
     else reading.unnamed.push(where);
-    refuseIfTooMany(reading);
   });
   return reading;
 }
