@@ -1,10 +1,13 @@
+import type { Destination } from './access';
+import { isApproximate } from './geo';
+import type { ReportStatus } from './status';
 import { MINUTE, SECOND } from './time';
 
 export const REQUEST_TIMEOUT_MS = 15 * SECOND;
 /** One photo of about 500 kB takes 20 s at 200 kbit/s, and a weak signal is slower still. */
 export const UPLOAD_TIMEOUT_MS = 2 * MINUTE;
-export const OFFER_CALL_UNDELIVERED_MS = 10 * SECOND;
-export const OFFER_CALL_UNSEEN_MS = 60 * SECOND;
+const OFFER_CALL_UNDELIVERED_MS = 10 * SECOND;
+const OFFER_CALL_UNSEEN_MS = 60 * SECOND;
 /** How long a security report or an alarm may stand unacknowledged before staff are mailed. */
 export const ESCALATE_AFTER_MS = 60 * SECOND;
 export const LATE_FIX_WINDOW_MS = 30 * SECOND;
@@ -17,4 +20,21 @@ const EARLY_RETRY_DELAYS_MS = [5 * SECOND, 30 * SECOND, 2 * MINUTE];
 /** The wait after the given number of failures in a row, counted from 1. */
 export function retryDelayMs(failures: number): number {
   return EARLY_RETRY_DELAYS_MS[failures - 1] ?? 10 * MINUTE;
+}
+
+/** Exact enough to find a door, and not a position that the system remembers from somewhere else. */
+export function isGoodFix({ accuracyM, at }: { accuracyM: number | null; at: number }, now: number): boolean {
+  return !isApproximate(accuracyM) && now - at < 2 * MINUTE;
+}
+
+export function isUndeliveredTooLong(report: { destination: Destination; writtenAt: number }, now: number): boolean {
+  return report.destination === 'security' && now - report.writtenAt >= OFFER_CALL_UNDELIVERED_MS;
+}
+
+export function isUnseenTooLong(
+  report: { destination: Destination; status: ReportStatus; seenAt: string | null; createdAt: string },
+  now: number,
+): boolean {
+  const unseen = report.status === 'submitted' && !report.seenAt;
+  return report.destination === 'security' && unseen && now - Date.parse(report.createdAt) >= OFFER_CALL_UNSEEN_MS;
 }

@@ -1,8 +1,15 @@
-import { isOnServer, type QueuedReport } from '@/services/outbox/item';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { inForeground } from '@/services/device/foreground';
+import { onNetworkChange } from '@/services/device/network';
+import { setBackgroundSending } from '@/services/outbox/backgroundSending';
 import { outboxOf } from '@/services/outbox/deviceOutbox';
+import { isOnServer, type QueuedReport } from '@/services/outbox/item';
 import type { Outbox } from '@/services/outbox/outbox';
-import { useMemo } from 'react';
+import { connection } from '@/services/websocket/realtime';
+import { inBackground } from '@/utils/inBackground';
 import { useAccount } from './useAccount';
+import { rememberReport } from './useReports';
 import { useWatched } from './useWatched';
 
 export function useOutbox(): Outbox {
@@ -13,4 +20,27 @@ export function useOutbox(): Outbox {
 /** Reports of which some part, the text or a photo, exists only on this device. */
 export function useUnsentReports(): QueuedReport[] {
   return (useWatched(useOutbox().items) ?? []).filter((item) => !isOnServer(item));
+}
+
+/** Sends whenever there is reason to think that it will work, and shows the screens what the server confirms. */
+export function useOutboxSending(): void {
+  const outbox = useOutbox();
+  const queryClient = useQueryClient();
+  const waiting = useWatched(outbox.items)?.some((item) => !isOnServer(item));
+
+  useEffect(() => {
+    const sendIf = (promising: boolean): void => void (promising && inBackground(outbox.sendNow()));
+    sendIf(true);
+    const stops = [
+      connection.listen((state) => sendIf(state === 'online')),
+      onNetworkChange(sendIf),
+      inForeground.listen(sendIf),
+      outbox.onConfirmed((report) => rememberReport(queryClient, report)),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [outbox, queryClient]);
+
+  useEffect(() => {
+    if (waiting !== undefined) inBackground(setBackgroundSending(waiting));
+  }, [waiting]);
 }

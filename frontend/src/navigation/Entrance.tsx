@@ -7,6 +7,7 @@ import { Loaded } from '@/components/common/States';
 import { AccountContext, useAccount } from '@/hooks/useAccount';
 import { useLiveConnection } from '@/hooks/useLiveConnection';
 import { OrgContext, useOrgs } from '@/hooks/useOrgs';
+import { useOutboxSending } from '@/hooks/useOutbox';
 import { JoinScreen } from '@/screens/auth/JoinScreen';
 import { NameScreen } from '@/screens/auth/NameScreen';
 import { PermissionsScreen } from '@/screens/auth/PermissionsScreen';
@@ -20,6 +21,7 @@ function NextStep(): ReactElement | null {
   const { user, preferences } = useAccount();
   const orgs = useOrgs();
   useLiveConnection();
+  useOutboxSending();
 
   if (useIsRestoring()) return null;
   if (!user.named) return <NameScreen />;

@@ -1,8 +1,10 @@
 import { isStaff } from '@campus/domain/rules/access';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import type { TabParams } from '@/config/screens';
 import { useOrg } from '@/hooks/useOrgs';
+import { useReportCounts } from '@/hooks/useReports';
 import { AlertsScreen } from '@/screens/alerts/AlertsScreen';
 import { ConsoleScreen } from '@/screens/console/ConsoleScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
@@ -16,6 +18,14 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 export function Tabs(): ReactElement {
   const { role } = useOrg();
+  const counts = useReportCounts().data;
+  const forTheDesk = counts ? counts.waiting + counts.unread : 0;
+  useEffect(() => {
+    if (Platform.OS !== 'web') return;
+    const retitle = (count: number): void => void (document.title = `${count ? `(${count}) ` : ''}Campus Safety`);
+    retitle(forTheDesk);
+    return () => retitle(0);
+  }, [forTheDesk]);
   const tabBarPosition = useIsDeskSize() ? 'left' : 'bottom';
   return (
     <Tab.Navigator
@@ -26,7 +36,7 @@ export function Tabs(): ReactElement {
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="MyReports" component={MyReportsScreen} options={{ title: 'My Reports' }} />
       <Tab.Screen name="Alerts" component={AlertsScreen} />
-      {isStaff(role) && <Tab.Screen name="Console" component={ConsoleScreen} />}
+      {isStaff(role) && <Tab.Screen name="Console" component={ConsoleScreen} options={{ tabBarBadge: forTheDesk }} />}
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

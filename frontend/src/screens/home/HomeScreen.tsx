@@ -1,20 +1,69 @@
+import { isUndeliveredTooLong, isUnseenTooLong } from '@campus/domain/rules/delivery';
+import { HOUR, SECOND } from '@campus/domain/rules/time';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/common/Button';
+import { CallButtons } from '@/components/common/CallButtons';
+import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
+import { ActionCard } from '@/components/home/ActionCard';
+import { CallAdvice } from '@/components/outbox/CallAdvice';
+import { useNow } from '@/hooks/useNow';
 import { useOrg } from '@/hooks/useOrgs';
+import { useUnsentReports } from '@/hooks/useOutbox';
+import { useMyReports, useReportCounts } from '@/hooks/useReports';
+import type { QueuedReport } from '@/services/outbox/item';
+import { countOf } from '@/utils/format';
 import { HomeAlertBanner } from '../alerts/HomeAlertBanner';
 import { HomeEscortCard } from '../escort/HomeEscortCard';
 
+function WaitingAdvice({ unsent }: { unsent: QueuedReport[] }): ReactElement | null {
+  const org = useOrg();
+  const now = useNow(SECOND);
+  const recent = useMyReports().data?.filter(({ createdAt }) => now - Date.parse(createdAt) < HOUR);
+  if (unsent.some((item) => !item.delivered && isUndeliveredTooLong(item, now)))
+    return <CallAdvice why="undelivered" org={org} />;
+  return recent?.some((report) => isUnseenTooLong(report, now)) ? <CallAdvice why="unseen" org={org} /> : null;
+}
+
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
+  const org = useOrg();
+  const open = useReportCounts().data?.mineOpen;
+  const unsent = useUnsentReports();
+
   return (
-    <Screen title="Campus Safety" subtitle={useOrg().name}>
+    <Screen title="Campus Safety" subtitle={org.name}>
       <HomeEscortCard />
       <HomeAlertBanner />
-      <Button label="Report a Problem" onPress={() => navigation.navigate('ReportForm')} />
-      <Button label="Escort Me" onPress={() => navigation.navigate('Escort')} />
-      <Button label="Check-In" onPress={() => navigation.navigate('CheckIn')} />
+      {(Boolean(open) || unsent.length > 0) && <WaitingAdvice unsent={unsent} />}
+      <ActionCard
+        main
+        icon="report"
+        title="Report a Problem"
+        line="Tell security or facilities, even with no signal."
+        onPress={() => navigation.navigate('ReportForm')}
+      />
+      <ActionCard
+        icon="directions-walk"
+        title="Escort Me"
+        line="Security watches while you walk."
+        onPress={() => navigation.navigate('Escort')}
+      />
+      <ActionCard
+        icon="where-to-vote"
+        tone="safe"
+        title="Check-In"
+        line="Tell friends where you are."
+        onPress={() => navigation.navigate('CheckIn')}
+      />
+      <CallButtons org={org} />
+      <ListRow
+        icon="forum"
+        tone={unsent.length > 0 ? 'caution' : 'neutral'}
+        title={open === undefined ? 'My reports' : open ? countOf(open, 'open report') : 'No open reports'}
+        detail={unsent.length > 0 ? `${countOf(unsent.length, 'report')} not fully sent` : undefined}
+        onPress={() => navigation.navigate('Tabs', { screen: 'MyReports' })}
+      />
     </Screen>
   );
 }

@@ -1,3 +1,63 @@
-export function MyReportsScreen(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Stack } from '@/components/common/Layout';
+import { PagedList } from '@/components/common/PagedList';
+import { Screen } from '@/components/common/Screen';
+import { EmptyState } from '@/components/common/States';
+import { QueuedCard } from '@/components/outbox/QueuedCard';
+import { ReportCard } from '@/components/reports/ReportCard';
+import { useNow } from '@/hooks/useNow';
+import { useUnsentReports } from '@/hooks/useOutbox';
+import { useMyReports, useReportCounts } from '@/hooks/useReports';
+import { useWatched } from '@/hooks/useWatched';
+import { connection } from '@/services/websocket/realtime';
+
+export function MyReportsScreen(): ReactElement {
+  const navigation = useNavigation();
+  const reports = useMyReports();
+  const open = useReportCounts().data?.mineOpen;
+  const now = useNow();
+  const offline = useWatched(connection) === 'offline';
+  // After a lost reply the server can list a report that the queue still holds.
+  const queued = useUnsentReports().filter(
+    (item) => !item.delivered && !reports.data?.some(({ clientId }) => clientId === item.clientId),
+  );
+  const show = (id: string): void => navigation.navigate('ReportThread', { id });
+
+  return (
+    <Screen title="My Reports" subtitle={open ? `${open} open` : undefined} layout="fill">
+      <PagedList
+        query={reports}
+        keyOf={({ id }) => id}
+        renderItem={(report) => (
+          <ReportCard report={report} side="reporter" now={now} onPress={() => show(report.id)} />
+        )}
+        header={
+          queued.length === 0 ? null : (
+            <Stack>
+              {queued.map((item) => (
+                <QueuedCard
+                  key={item.clientId}
+                  item={item}
+                  offline={offline}
+                  now={now}
+                  onPress={() => show(item.clientId)}
+                />
+              ))}
+            </Stack>
+          )
+        }
+        empty={
+          queued.length > 0 ? null : (
+            <EmptyState
+              icon="forum"
+              title="No reports yet"
+              hint="What you report, and the replies, will be here."
+              action={{ label: 'Report a Problem', onPress: () => navigation.navigate('ReportForm') }}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
 }

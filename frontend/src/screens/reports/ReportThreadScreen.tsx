@@ -1,3 +1,114 @@
-export function ReportThreadScreen(): null {
-  return null;
+import { isUnseenTooLong } from '@campus/domain/rules/delivery';
+import { canWithdraw } from '@campus/domain/rules/status';
+import { SECOND } from '@campus/domain/rules/time';
+import { clientIdSchema } from '@campus/domain/schemas/common';
+import type { Report } from '@campus/domain/schemas/report';
+import { useNavigation } from '@react-navigation/native';
+import type { StackNavigationProp } from '@react-navigation/stack';
+import { useEffect, useState, type ReactElement } from 'react';
+import { IconButton } from '@/components/common/Button';
+import { Stack } from '@/components/common/Layout';
+import { Screen } from '@/components/common/Screen';
+import { ConfirmSheet } from '@/components/common/Sheet';
+import { EmptyState, Loaded } from '@/components/common/States';
+import { CallAdvice } from '@/components/outbox/CallAdvice';
+import { DeliverySteps } from '@/components/outbox/DeliverySteps';
+import type { ScreenProps, StackParams } from '@/config/screens';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useNow } from '@/hooks/useNow';
+import { useOrgs } from '@/hooks/useOrgs';
+import { useOutbox } from '@/hooks/useOutbox';
+import { useDeleteReport, useMyReports, useReport } from '@/hooks/useReports';
+import { useWatched } from '@/hooks/useWatched';
+import type { QueuedReport } from '@/services/outbox/item';
+import { space } from '@/theme';
+import { inBackground } from '@/utils/inBackground';
+import { Thread } from '../thread/Thread';
+import { QueuedPhotos } from './QueuedPhotos';
+import { QueuedThread } from './QueuedThread';
+
+function Standing({ report }: { report: Report }): ReactElement {
+  const org = useOrgs().data?.find(({ id }) => id === report.orgId);
+  const overdue = isUnseenTooLong(report, useNow(SECOND));
+  return (
+    <Stack gap="sm" style={{ paddingHorizontal: space.gutter, paddingBottom: space.sm }}>
+      <DeliverySteps report={report} />
+      {org && overdue && <CallAdvice why="unseen" org={org} />}
+    </Stack>
+  );
+}
+
+function DeliveredThread({ reportId, item }: { reportId: string; item: QueuedReport | undefined }): ReactElement {
+  const goBack = useGoBack();
+  const outbox = useOutbox();
+  const report = useReport(reportId).data;
+  const deletion = useDeleteReport();
+  const [deleting, setDeleting] = useState(false);
+
+  function onDeleted(): void {
+    if (item) inBackground(outbox.change(item.clientId, () => null));
+    goBack();
+  }
+
+  return (
+    <Screen
+      title="Your report"
+      layout="fill"
+      onBack={goBack}
+      actions={
+        report?.mine &&
+        canWithdraw(report.status) && (
+          <IconButton label="Delete report" icon="delete-outline" onPress={() => setDeleting(true)} />
+        )
+      }
+    >
+      {report && <Standing report={report} />}
+      <Thread reportId={reportId} side="reporter" banner={item && <QueuedPhotos item={item} />} />
+      <ConfirmSheet
+        visible={deleting}
+        title="Delete this report?"
+        text="Its text, photos and messages are deleted for good. Staff will see only that it was withdrawn."
+        confirmLabel="Delete"
+        busy={deletion.isPending}
+        error={deletion.error}
+        onClose={() => setDeleting(false)}
+        onConfirm={() => deletion.mutate(reportId, { onSuccess: onDeleted })}
+      />
+    </Screen>
+  );
+}
+
+/** An old link to a report that has since left the queue. */
+function LeftTheQueue({ clientId }: { clientId: string }): ReactElement {
+  const mine = useMyReports();
+  const goBack = useGoBack();
+  const report = mine.data?.find((one) => one.clientId === clientId);
+  if (report) return <DeliveredThread reportId={report.id} item={undefined} />;
+  return (
+    <Screen title="Your report" onBack={goBack}>
+      <Loaded query={mine}>
+        {() => (
+          <EmptyState icon="search-off" title="This report is not on this phone" hint="Look for it in My Reports." />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+export function ReportThreadScreen({ route }: ScreenProps<'ReportThread'>): ReactElement | null {
+  const navigation = useNavigation<StackNavigationProp<StackParams, 'ReportThread'>>();
+  const { id } = route.params;
+  const outbox = useOutbox();
+  const items = useWatched(outbox.items);
+  const item = items?.find(({ clientId, delivered }) => clientId === id || delivered?.reportId === id);
+  const deliveredAs = useWatched(outbox.deliveredAs)[id] ?? item?.delivered?.reportId;
+  const reportId = clientIdSchema.safeParse(id).success ? deliveredAs : id;
+
+  useEffect(() => {
+    if (reportId && reportId !== id) navigation.setParams({ id: reportId });
+  }, [navigation, id, reportId]);
+
+  if (reportId) return <DeliveredThread key={reportId} reportId={reportId} item={item} />;
+  if (item) return <QueuedThread item={item} />;
+  return items ? <LeftTheQueue clientId={id} /> : null;
 }

@@ -8,8 +8,7 @@ import { keyValue } from '../storage/keyValue';
 import { accountRecords, type Records } from '../storage/records';
 
 const draftSchema = z.object({
-  /** Fixed from the first keystroke, so that a double tap, or a kill during Send, makes one report. */
-  clientId: z.string(),
+  id: z.string(),
   orgId: z.string(),
   editedAt: z.number(),
   categoryId: z.string().nullable(),
@@ -30,7 +29,7 @@ export function draftsOf(userId: string): Records<Draft> {
 
 export function emptyDraft(orgId: string): Draft {
   return {
-    clientId: newClientId(),
+    id: newClientId(),
     orgId,
     editedAt: 0,
     categoryId: null,
@@ -56,7 +55,7 @@ export function draftFrom(item: QueuedReport): Draft {
   const { orgId, categoryId, destination, text, anonymous, locationNote } = item;
   return {
     ...{ orgId, categoryId, destination, text, anonymous, locationNote },
-    clientId: newClientId(),
+    id: newClientId(),
     editedAt: Date.now(),
     photoNames: item.photos.filter(({ refusal }) => !refusal).map(({ name }) => name),
     pin: item.location ?? 'removed',

@@ -1,5 +1,4 @@
-import { LATE_FIX_WINDOW_MS, retryDelayMs } from '@campus/domain/rules/delivery';
-import { isApproximate } from '@campus/domain/rules/geo';
+import { isGoodFix, LATE_FIX_WINDOW_MS, retryDelayMs } from '@campus/domain/rules/delivery';
 import { isBlank } from '@campus/domain/rules/text';
 import { destinationSchema } from '@campus/domain/schemas/common';
 import { locationSourceSchema, type Report } from '@campus/domain/schemas/report';
@@ -142,7 +141,7 @@ export function dueNow(item: QueuedReport): QueuedReport {
 /** Takes better fixes until one is good, and then no more: the reporter may be running from the place. */
 export function withLateFix(item: QueuedReport, fix: StoredLocation, now: number): QueuedReport {
   if (now >= item.wantsFixUntil) return item;
-  const good = !isApproximate(fix.accuracyM);
-  const better = !item.location || good || (fix.accuracyM ?? 0) < (item.location.accuracyM ?? 0);
-  return better ? { ...item, location: fix, wantsFixUntil: good ? 0 : item.wantsFixUntil } : item;
+  if (isGoodFix(fix, now)) return { ...item, location: fix, wantsFixUntil: 0 };
+  const better = !item.location || (fix.accuracyM ?? Infinity) < (item.location.accuracyM ?? Infinity);
+  return better ? { ...item, location: fix } : item;
 }

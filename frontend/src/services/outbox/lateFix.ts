@@ -1,22 +1,17 @@
-import { LATE_FIX_WINDOW_MS } from '@campus/domain/rules/delivery';
-import { isApproximate } from '@campus/domain/rules/geo';
-import { MINUTE } from '@campus/domain/rules/time';
+import { isGoodFix, LATE_FIX_WINDOW_MS } from '@campus/domain/rules/delivery';
 import { inBackground } from '@/utils/inBackground';
-import { locationAccess, watchPosition, type Fix } from '../location/position';
+import { locationAccess, watchPosition } from '../location/position';
 import { withLateFix } from './item';
 import type { Outbox } from './outbox';
 
-/** A watcher's first answer can be a position that the system remembers from somewhere else. */
-export function isCurrent({ at }: Fix): boolean {
-  return Date.now() - at < 2 * MINUTE;
-}
-
+/** Send never waits for GPS, so GPS follows the report for a short while. */
 export async function followWithLateFix(outbox: Outbox, clientId: string): Promise<void> {
   if ((await locationAccess()) !== 'granted') return;
   const stop = watchPosition((fix) => {
-    if (!isCurrent(fix)) return;
     inBackground(outbox.change(clientId, (item) => withLateFix(item, { ...fix, source: 'gps' }, Date.now())));
-    if (!isApproximate(fix.accuracyM)) stop();
+    if (!isGoodFix(fix, Date.now())) return;
+    clearTimeout(timer);
+    stop();
   });
-  setTimeout(stop, LATE_FIX_WINDOW_MS);
+  const timer = setTimeout(stop, LATE_FIX_WINDOW_MS);
 }

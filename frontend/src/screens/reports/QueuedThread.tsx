@@ -1,0 +1,96 @@
+import { isUndeliveredTooLong } from '@campus/domain/rules/delivery';
+import { SECOND } from '@campus/domain/rules/time';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { Button, IconButton } from '@/components/common/Button';
+import { Callout, ErrorCallout } from '@/components/common/Callout';
+import { Screen } from '@/components/common/Screen';
+import { ConfirmSheet } from '@/components/common/Sheet';
+import { CallAdvice } from '@/components/outbox/CallAdvice';
+import { DeliverySteps } from '@/components/outbox/DeliverySteps';
+import { QueuedCard } from '@/components/outbox/QueuedCard';
+import { useAccount } from '@/hooks/useAccount';
+import { useGoBack } from '@/hooks/useGoBack';
+import { useNow } from '@/hooks/useNow';
+import { useOrg, useOrgs } from '@/hooks/useOrgs';
+import { useOutbox } from '@/hooks/useOutbox';
+import { useWatched } from '@/hooks/useWatched';
+import { draftFrom, draftsOf } from '@/services/drafts/draft';
+import { refusalOf, UNTRIED, type QueuedReport } from '@/services/outbox/item';
+import { connection } from '@/services/websocket/realtime';
+import { inBackground } from '@/utils/inBackground';
+import { QueuedPhotos } from './QueuedPhotos';
+
+function WaysOut({ item, code }: { item: QueuedReport; code: string }): ReactElement {
+  const navigation = useNavigation();
+  const outbox = useOutbox();
+  const userId = useAccount().user.id;
+  const orgId = useOrg().id;
+  const retry = (change: Partial<QueuedReport>): void =>
+    inBackground(outbox.change(item.clientId, (current) => ({ ...current, ...UNTRIED, ...change })));
+  const edit = useMutation({
+    mutationFn: async () => {
+      const draft = { ...draftFrom(item), orgId };
+      await draftsOf(userId).set(draft.id, draft);
+      navigation.dispatch(StackActions.replace('ReportForm'));
+      await outbox.release(item.clientId);
+    },
+  });
+
+  return (
+    <>
+      <ErrorCallout error={edit.error} />
+      {code === 'anonymous_off' ? (
+        <Button label="Send with my name" onPress={() => retry({ anonymous: false })} />
+      ) : (
+        item.refusal && <Button label="Try again" onPress={() => retry({})} />
+      )}
+      <Button label="Edit report" variant="outlined" busy={edit.isPending} onPress={() => edit.mutate()} />
+    </>
+  );
+}
+
+/** The thread of a report that is still only on this device. */
+export function QueuedThread({ item }: { item: QueuedReport }): ReactElement {
+  const outbox = useOutbox();
+  const goBack = useGoBack();
+  const now = useNow(SECOND);
+  const offline = useWatched(connection) === 'offline';
+  const org = useOrgs().data?.find(({ id }) => id === item.orgId);
+  const [discarding, setDiscarding] = useState(false);
+  const refusal = refusalOf(item);
+
+  return (
+    <Screen
+      title="Your report"
+      onBack={goBack}
+      actions={<IconButton label="Discard report" icon="delete-outline" onPress={() => setDiscarding(true)} />}
+      footer={
+        refusal ? (
+          <WaysOut item={item} code={refusal.code} />
+        ) : (
+          <Button label="Send now" icon="send" variant="outlined" onPress={() => inBackground(outbox.sendNow())} />
+        )
+      }
+    >
+      <DeliverySteps />
+      {refusal && <Callout tone="danger" icon="error-outline" text={refusal.message} />}
+      {org && isUndeliveredTooLong(item, now) && <CallAdvice why="undelivered" org={org} />}
+      <QueuedCard item={item} offline={offline} now={now}>
+        <QueuedPhotos item={item} />
+      </QueuedCard>
+      <ConfirmSheet
+        visible={discarding}
+        title="Discard this report?"
+        text="It will be removed from this phone, with its photos. If it got through unconfirmed, it will still show in My Reports."
+        confirmLabel="Discard"
+        onClose={() => setDiscarding(false)}
+        onConfirm={() => {
+          goBack();
+          inBackground(outbox.change(item.clientId, () => null));
+        }}
+      />
+    </Screen>
+  );
+}
