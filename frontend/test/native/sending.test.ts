@@ -1,0 +1,142 @@
+import axios from 'axios';
+import * as Notifications from 'expo-notifications';
+import * as SecureStore from 'expo-secure-store';
+import * as TaskManager from 'expo-task-manager';
+import { Platform } from 'react-native';
+import { photoFiles } from '@/services/media/photoFiles';
+import { UnusablePhoto } from '@/services/media/types';
+import { notifier } from '@/services/notifications/notifier';
+import '@/services/outbox/backgroundSending';
+import { outboxOf } from '@/services/outbox/deviceOutbox';
+import { queued, queuedReportSchema } from '@/services/outbox/item';
+import { keyValue } from '@/services/storage/keyValue';
+import { accountRecords } from '@/services/storage/records';
+import { files } from './support/memoryFileSystem';
+
+jest.mock('expo-file-system', () => require('./support/memoryFileSystem'));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => ({ BackgroundTaskResult: { Success: 1 } }));
+jest.mock('expo-secure-store', () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlock',
+  getItemAsync: jest.fn(),
+}));
+jest.mock('expo-notifications', () => ({
+  ...jest.requireActual('expo-notifications/src/NotificationChannelManager.types'),
+  ...jest.requireActual('expo-notifications/src/Notifications.types'),
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+}));
+// A picture here is just its size.
+jest.mock('expo-image-manipulator', () => ({
+  SaveFormat: { JPEG: 'jpeg' },
+  ImageManipulator: {
+    manipulate(uri) {
+      const { files } = require('./support/memoryFileSystem');
+      let size = files.get(uri);
+      const saveAsync = async (options) =>
+        files.set('file:///cache/out.jpg', { ...size, ...options }) && { uri: 'file:///cache/out.jpg' };
+      const context = {
+        release() {},
+        resize: (to) => (size = to) && context,
+        renderAsync: async () =>
+          size.width ? { ...size, saveAsync, release() {} } : Promise.reject(new Error('Cannot decode')),
+      };
+      return context;
+    },
+  },
+}));
+
+const photos = photoFiles('user');
+
+async function keep(name, picture) {
+  files.set(`file:///cache/${name}`, picture);
+  await photos.keep(name, `file:///cache/${name}`);
+}
+
+test.each([
+  [
+    { width: 3024, height: 4032 },
+    { width: 1200, height: 1600 },
+  ],
+  [
+    { width: 800, height: 600 },
+    { width: 800, height: 600 },
+  ],
+])('a photo of %j is kept in documents as an 80%% JPEG of %j, with no copy left', async (picture, size) => {
+  files.clear();
+  await keep('a', picture);
+  const { part } = await photos.prepare('a');
+  expect(part).toEqual({ uri: 'file:///documents/photos/user/a.jpg', name: 'photo.jpg', type: 'image/jpeg' });
+  expect([...files]).toEqual([[part.uri, { ...size, format: 'jpeg', compress: 0.8 }]]);
+});
+
+test('a file that is no photo, or is gone, is told apart from being offline', async () => {
+  await keep('text', {});
+  await expect(photos.prepare('text')).rejects.toBeInstanceOf(UnusablePhoto);
+  await expect(photos.prepare('missing')).rejects.toBeInstanceOf(UnusablePhoto);
+});
+
+test('the background task finds the session and the queue on a locked phone, and uploads the photo as a file part', async () => {
+  const user = {
+    id: 'user',
+    email: 'a@example.edu',
+    displayName: 'A',
+    named: true,
+    createdAt: new Date().toISOString(),
+  };
+  SecureStore.getItemAsync.mockImplementation(
+    async (_, { keychainAccessible }) =>
+      keychainAccessible === 'afterFirstUnlock' && JSON.stringify({ token: 'secret', user }),
+  );
+  await keep('b', { width: 10, height: 10 });
+  const records = accountRecords(keyValue, 'user', 'outbox', queuedReportSchema);
+  const content = {
+    orgId: 'org',
+    categoryId: 'c',
+    categoryName: 'C',
+    destination: 'security',
+    text: '',
+    anonymous: false,
+  };
+  await records.set(
+    'one',
+    queued({ ...content, clientId: 'one', location: null, locationNote: '', locationOff: true, photoNames: ['b'] }, 0),
+  );
+
+  global.FormData = require('react-native/Libraries/Network/FormData').default;
+  const adapter = jest
+    .fn()
+    .mockResolvedValueOnce({ status: 201, data: { fileRef: 'ref', width: 10, height: 10 } })
+    .mockRejectedValue(new Error('Network Error'));
+  axios.defaults.adapter = adapter;
+  await TaskManager.defineTask.mock.calls[0][1]();
+  outboxOf('user').stop();
+
+  const [[upload], [create]] = adapter.mock.calls;
+  expect(upload.headers.Authorization).toBe('Bearer secret');
+  expect(upload.data.getParts()).toMatchObject([
+    { fieldName: 'file', uri: 'file:///documents/photos/user/b.jpg', type: 'image/jpeg' },
+  ]);
+  expect(JSON.parse(create.data)).toMatchObject({ clientId: 'one', fileRefs: ['ref'] });
+  expect(await records.get('one')).toMatchObject({ delivered: null, failures: 1 });
+});
+
+test('a report update makes no sound, and an emergency has high priority', async () => {
+  await notifier.prepare();
+  for (const channel of ['updates', 'emergency'])
+    await notifier.show({ id: channel, title: 'T', body: 'B', link: '/', channel });
+  expect(Notifications.scheduleNotificationAsync.mock.calls.flat()).toMatchObject([
+    { content: { sound: false }, trigger: { channelId: 'updates' } },
+    {
+      content: { sound: true, interruptionLevel: 'timeSensitive', priority: 'max' },
+      trigger: { channelId: 'emergency' },
+    },
+  ]);
+  expect(Object.fromEntries(Notifications.setNotificationChannelAsync.mock.calls)).toMatchObject(
+    Platform.select({
+      ios: {},
+      android: { updates: { sound: null }, emergency: { importance: Notifications.AndroidImportance.MAX } },
+    }),
+  );
+});
