@@ -13,6 +13,11 @@ import { keyValue } from '@/services/storage/keyValue';
 import { accountRecords } from '@/services/storage/records';
 import { files } from './support/memoryFileSystem';
 
+// A phone has React Native's FormData before axios loads.
+jest.mock('axios', () => {
+  global.FormData = require('react-native/Libraries/Network/FormData').default;
+  return jest.requireActual('axios');
+});
 jest.mock('expo-file-system', () => require('./support/memoryFileSystem'));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({ BackgroundTaskResult: { Success: 1 } }));
@@ -104,7 +109,6 @@ test('the background task finds the session and the queue on a locked phone, and
     queued({ ...content, clientId: 'one', location: null, locationNote: '', locationOff: true, photoNames: ['b'] }, 0),
   );
 
-  global.FormData = require('react-native/Libraries/Network/FormData').default;
   const adapter = jest
     .fn()
     .mockResolvedValueOnce({ status: 201, data: { fileRef: 'ref', width: 10, height: 10 } })
