@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashBoundary } from '@/components/common/CrashBoundary';
 import { Entrance } from '@/navigation/Entrance';
 import { useColors } from '@/theme';
 
@@ -10,7 +11,9 @@ export function App(): ReactElement {
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: useColors().page }}>
       <SafeAreaProvider>
         <StatusBar style="auto" />
-        <Entrance />
+        <CrashBoundary>
+          <Entrance />
+        </CrashBoundary>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

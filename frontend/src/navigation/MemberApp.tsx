@@ -9,6 +9,7 @@ import {
 import { createStackNavigator } from '@react-navigation/stack';
 import { useState, type ReactElement } from 'react';
 import type { StackParams } from '@/config/screens';
+import { useCampusMap } from '@/hooks/useCampusMap';
 import { useCategories } from '@/hooks/useCategories';
 import { useOrg } from '@/hooks/useOrgs';
 import { AlertsRuntime } from '@/screens/alerts/AlertsRuntime';
@@ -40,11 +41,16 @@ function openLink(link: string): void {
   if (action) navigation.dispatch(action);
 }
 
+/** Fetched from the start, so that the report form has them when there is no signal. */
+function KeptForOffline(): null {
+  useCategories();
+  useCampusMap();
+  return null;
+}
+
 export function MemberApp(): ReactElement {
   const { role } = useOrg();
   const [ready, setReady] = useState(false);
-  // Fetched now, so that the report form has them when there is no signal.
-  useCategories();
 
   return (
     <NavigationContainer
@@ -70,6 +76,7 @@ export function MemberApp(): ReactElement {
       </ConnectionFrame>
       {ready && (
         <>
+          <KeptForOffline />
           <Notices open={openLink} />
           <DeskRuntime />
           <AlertsRuntime />

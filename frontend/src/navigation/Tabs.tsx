@@ -3,7 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import type { TabParams } from '@/config/screens';
-import { useOrg } from '@/hooks/useOrgs';
+import { useOrgs } from '@/hooks/useOrgs';
 import { useReportCounts } from '@/hooks/useReports';
 import { AlertsScreen } from '@/screens/alerts/AlertsScreen';
 import { ConsoleScreen } from '@/screens/console/ConsoleScreen';
@@ -17,7 +17,8 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function Tabs(): ReactElement {
-  const { role } = useOrg();
+  // A link to a report must open even while another organization is chosen.
+  const staffAnywhere = useOrgs().data?.some(({ role }) => isStaff(role));
   const counts = useReportCounts().data;
   const forTheDesk = counts ? counts.waiting + counts.unread : 0;
   useEffect(() => {
@@ -36,7 +37,7 @@ export function Tabs(): ReactElement {
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="MyReports" component={MyReportsScreen} options={{ title: 'My Reports' }} />
       <Tab.Screen name="Alerts" component={AlertsScreen} />
-      {isStaff(role) && <Tab.Screen name="Console" component={ConsoleScreen} options={{ tabBarBadge: forTheDesk }} />}
+      {staffAnywhere && <Tab.Screen name="Console" component={ConsoleScreen} options={{ tabBarBadge: forTheDesk }} />}
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -2,6 +2,7 @@ import type { Organization } from '@campus/domain/schemas/organization';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { dial } from '@/services/device/systemLinks';
+import { space } from '@/theme';
 import { Button } from './Button';
 import { Row } from './Layout';
 
@@ -14,12 +15,20 @@ interface Props {
 /** Shows the numbers that the admin has set, if any. */
 export function CallButtons({ org: { securityPhone, emergencyPhone }, urgent }: Props): ReactElement | null {
   if (!securityPhone && !emergencyPhone) return null;
-  const look = { icon: 'call', size: 'small', variant: urgent ? 'filled' : 'outlined', style: styles.button } as const;
+  const look = { icon: 'call', size: 'small', variant: urgent ? 'filled' : 'outlined' } as const;
   return (
     <Row wrap style={styles.row}>
-      {securityPhone && <Button {...look} label="Call security" onPress={() => dial(securityPhone)} />}
+      {securityPhone && (
+        <Button {...look} label="Call security" style={styles.short} onPress={() => dial(securityPhone)} />
+      )}
       {emergencyPhone && (
-        <Button {...look} label="Call emergency services" tone="danger" onPress={() => dial(emergencyPhone)} />
+        <Button
+          {...look}
+          label="Call emergency services"
+          style={styles.long}
+          tone="danger"
+          onPress={() => dial(emergencyPhone)}
+        />
       )}
     </Row>
   );
@@ -27,5 +36,6 @@ export function CallButtons({ org: { securityPhone, emergencyPhone }, urgent }: 
 
 const styles = StyleSheet.create({
   row: { alignItems: 'stretch' },
-  button: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  short: { flexGrow: 1, paddingHorizontal: space.sm },
+  long: { flexGrow: 1, flexBasis: 160, paddingHorizontal: space.sm },
 });

@@ -39,7 +39,7 @@ export function Screen({
   const frame = useSafeAreaFrame();
   const column = !wide && styles.column;
   // A tab's bar already clears the home indicator.
-  const paddingBottom = onBack || !title ? insets.bottom : 0;
+  const paddingBottom = onBack || (!title && !wide) ? insets.bottom : 0;
 
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={frame.y} style={styles.page}>

@@ -27,7 +27,7 @@ export function MyReportsScreen(): ReactElement {
   return (
     <Screen title="My Reports" subtitle={open ? `${open} open` : undefined} layout="fill">
       <PagedList
-        query={reports}
+        query={queued.length > 0 && offline ? { ...reports, data: reports.data ?? [] } : reports}
         keyOf={({ id }) => id}
         renderItem={(report) => (
           <ReportCard report={report} side="reporter" now={now} onPress={() => show(report.id)} />

@@ -123,7 +123,7 @@ export function ReportFormScreen(): ReactElement {
 
   return (
     <Screen title="Report a Problem" onBack={useGoBack()} footer={footer} scrollRef={scroll}>
-      <CallButtons org={org} urgent={staffed === false && destination === 'security'} />
+      <CallButtons org={org} />
       <Loaded query={categories}>
         {() =>
           choices.length === 0 ? (

@@ -6,8 +6,8 @@ import type { Report } from '@campus/domain/schemas/report';
 import { useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp } from '@react-navigation/stack';
 import { useEffect, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/common/Button';
-import { Stack } from '@/components/common/Layout';
 import { Screen } from '@/components/common/Screen';
 import { ConfirmSheet } from '@/components/common/Sheet';
 import { EmptyState, Loaded } from '@/components/common/States';
@@ -31,10 +31,10 @@ function Standing({ report }: { report: Report }): ReactElement {
   const org = useOrgs().data?.find(({ id }) => id === report.orgId);
   const overdue = isUnseenTooLong(report, useNow(SECOND));
   return (
-    <Stack gap="sm" style={{ paddingHorizontal: space.gutter, paddingBottom: space.sm }}>
+    <ScrollView tabIndex={0} style={styles.standing} contentContainerStyle={styles.standingContent}>
       <DeliverySteps report={report} />
       {org && overdue && <CallAdvice why="unseen" org={org} />}
-    </Stack>
+    </ScrollView>
   );
 }
 
@@ -63,7 +63,9 @@ function DeliveredThread({ reportId, item }: { reportId: string; item: QueuedRep
       }
     >
       {report && <Standing report={report} />}
-      <Thread reportId={reportId} side="reporter" banner={item && <QueuedPhotos item={item} />} />
+      <View style={styles.thread}>
+        <Thread reportId={reportId} side="reporter" banner={item && <QueuedPhotos item={item} />} />
+      </View>
       <ConfirmSheet
         visible={deleting}
         title="Delete this report?"
@@ -112,3 +114,10 @@ export function ReportThreadScreen({ route }: ScreenProps<'ReportThread'>): Reac
   if (item) return <QueuedThread item={item} />;
   return items ? <LeftTheQueue clientId={id} /> : null;
 }
+
+// Over a keyboard on a small phone, the advice gives way to the reply box.
+const styles = StyleSheet.create({
+  standing: { flexGrow: 0, flexShrink: 1 },
+  standingContent: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.sm },
+  thread: { flex: 1, minHeight: 200 },
+});
