@@ -14,7 +14,7 @@ import { Callout, ErrorCallout } from '@/components/common/Callout';
 import { Card } from '@/components/common/Card';
 import { Chip, Choices } from '@/components/common/Chip';
 import { Field } from '@/components/common/Field';
-import { Row } from '@/components/common/Layout';
+import { Row, Stack } from '@/components/common/Layout';
 import { SectionLabel } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
 import { CampusMap } from '@/components/map/CampusMap';
@@ -96,6 +96,31 @@ export function CheckInScreen(): ReactElement {
         error={noteError}
       />
 
+      <Stack gap="xs">
+        <AppText variant="label">Recipients for SMS and email</AppText>
+        <Row wrap>
+          {contacts.map(({ id, name }) => {
+            const chosen = !leftOut.includes(id);
+            const toggle = (): void => setLeftOut(chosen ? [...leftOut, id] : leftOut.filter((other) => other !== id));
+            return (
+              <Chip
+                key={id}
+                role="checkbox"
+                label={name}
+                icon={chosen ? 'check' : undefined}
+                selected={chosen}
+                onPress={toggle}
+              />
+            );
+          })}
+          <Chip
+            label={contacts.length > 0 ? 'Edit contacts' : 'Add a contact'}
+            icon="person-add"
+            onPress={() => navigation.navigate('Contacts')}
+          />
+        </Row>
+      </Stack>
+
       {!position?.live && <LocationNotice access={access} ask={ask} />}
       <Card style={styles.preview}>
         {position && (
@@ -115,28 +140,6 @@ export function CheckInScreen(): ReactElement {
         </AppText>
       </Card>
 
-      <SectionLabel>Recipients for SMS and email</SectionLabel>
-      <Row wrap>
-        {contacts.map(({ id, name }) => {
-          const chosen = !leftOut.includes(id);
-          const toggle = (): void => setLeftOut(chosen ? [...leftOut, id] : leftOut.filter((other) => other !== id));
-          return (
-            <Chip
-              key={id}
-              role="checkbox"
-              label={name}
-              icon={chosen ? 'check' : undefined}
-              selected={chosen}
-              onPress={toggle}
-            />
-          );
-        })}
-        <Chip
-          label={contacts.length > 0 ? 'Edit contacts' : 'Add a contact'}
-          icon="person-add"
-          onPress={() => navigation.navigate('Contacts')}
-        />
-      </Row>
       <AppText variant="small" tone="muted">
         Facebook takes only the link, so the words are copied for you to paste.
       </AppText>

@@ -6,14 +6,17 @@ import { ListRow, SectionLabel, SwitchRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
 import { Profile } from '@/components/settings/Profile';
 import { useAccount } from '@/hooks/useAccount';
+import { useWalk } from '@/hooks/useEscort';
 import { useOrg, useOrgs } from '@/hooks/useOrgs';
 import { changePreferences } from '@/store/sessionStore';
-import { DeleteAccountSheet, SignOutSheet } from './LeavingSheets';
+import { DeleteAccountSheet, EndEscortFirst, SignOutSheet } from './LeavingSheets';
 import { MissingPermissions } from './MissingPermissions';
 import { RenameSheet } from './RenameSheet';
 
 function OpenSheet({ name, onClose }: { name: SheetName; onClose: () => void }): ReactElement {
+  const escort = useWalk();
   if (name === 'rename') return <RenameSheet onClose={onClose} />;
+  if (escort) return <EndEscortFirst onClose={onClose} />;
   return name === 'signOut' ? <SignOutSheet onClose={onClose} /> : <DeleteAccountSheet onClose={onClose} />;
 }
 

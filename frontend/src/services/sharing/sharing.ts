@@ -5,6 +5,8 @@ import * as MailComposer from 'expo-mail-composer';
 import { shareAsync } from 'expo-sharing';
 import * as SMS from 'expo-sms';
 import { Platform, Share } from 'react-native';
+import { inBackground } from '@/utils/inBackground';
+import { currentSession } from '../session/credentials';
 import { copyForFacebook, facebookShareUrl } from './facebook';
 import { IMAGE_NAME, IMAGE_TYPE, type Handover, type Outgoing, type Sharing } from './types';
 
@@ -12,6 +14,9 @@ import { IMAGE_NAME, IMAGE_TYPE, type Handover, type Outgoing, type Sharing } fr
 type Composer = (message: Outgoing) => Promise<Handover | null>;
 
 const isAndroid = Platform.OS === 'android';
+
+/** One name, so that only the latest map stays on the phone. */
+const keptImage = (): File => new File(Paths.cache, IMAGE_NAME);
 
 /** Android tells nothing true: its SMS result is always `unknown`, and its mail result always `sent`. */
 function outcomeOf(status: string): Handover['outcome'] {
@@ -60,9 +65,8 @@ async function openShareSheet({ text, subject, image }: Outgoing): Promise<Hando
 }
 
 export const sharing: Sharing = {
-  // One name, so that only the latest map stays on the phone.
   keepImage: async (uri) => {
-    const kept = new File(Paths.cache, IMAGE_NAME);
+    const kept = keptImage();
     await new File(uri).move(kept, { overwrite: true });
     return kept.uri;
   },
@@ -75,3 +79,8 @@ export const sharing: Sharing = {
   offerImage: (uri) => shareAsync(uri, { mimeType: IMAGE_TYPE, UTI: 'public.png' }),
   offerImageLabel: 'Share map image',
 };
+
+// It shows where the last user was.
+currentSession.listen((session) => {
+  if (session === null) inBackground(Promise.resolve(keptImage()).then((image) => image.exists && image.delete()));
+});
