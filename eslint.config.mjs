@@ -58,5 +58,8 @@ export default defineConfig(
   forbid(['domain/src/**'], ['node:*', 'react*', '@campus/*'], 'The domain is pure.'),
   forbid(['frontend/src/services/**'], ['/react', '/zustand'], 'Services must run with no UI mounted.'),
   forbid(['frontend/src/components/**'], ['@tanstack/*', '@/services/api/*', '@/store/*'], 'Components take props.'),
-  { files: ['**/*.config.js', 'frontend/test/native/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    files: ['**/*.config.js', 'frontend/plugins/*', 'frontend/test/native/**'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
 );

@@ -2,7 +2,7 @@ import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { dark, light, type Colors } from './colors';
 import { DESK_MIN_WIDTH } from './spacing';
 
-export type { Colors, Tone } from './colors';
+export type { Tone } from './colors';
 export { COLUMN_WIDTH, radius, space, TOUCH_TARGET } from './spacing';
 export { typography, type TextVariant } from './typography';
 
