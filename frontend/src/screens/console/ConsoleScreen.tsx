@@ -121,7 +121,7 @@ export function ConsoleScreen({ route: { params } }: ScreenProps<'Console'>): Re
       )}
       <View style={styles.fill}>
         {section === 'reports' && <ReportsDesk selectedId={id} onSelect={openReport} />}
-        {section === 'escorts' && <EscortsDesk />}
+        {section === 'escorts' && <EscortsDesk selectedId={id} />}
         {section === 'alert' && <ComposeAlert />}
         {section === 'admin' && <AdminSection key={org.id} />}
       </View>

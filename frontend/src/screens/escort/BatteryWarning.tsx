@@ -48,7 +48,12 @@ export function BatteryWarning({ destination, minutes, onBack }: Props): ReactEl
       onBack={onBack}
       scrollRef={scroll}
       footer={
-        <Button size="large" label="Start escort" icon="directions-walk" busy={start.isPending} onPress={begin} />
+        <>
+          <AppText variant="small" tone="muted" centered>
+            Security sees where you are until the escort ends.
+          </AppText>
+          <Button size="large" label="Start escort" icon="directions-walk" busy={start.isPending} onPress={begin} />
+        </>
       }
     >
       {start.isSuccess && access && access !== 'granted' && (
@@ -60,7 +65,7 @@ export function BatteryWarning({ destination, minutes, onBack }: Props): ReactEl
         <Callout
           tone="caution"
           icon="screen-lock-portrait"
-          text="A browser can’t track in the background. Keep this page open and the phone unlocked. It will try to keep the screen awake."
+          text="A browser can’t track in the background. Keep this page in front: it keeps the screen awake if it can."
         />
       )}
       {forecast && (

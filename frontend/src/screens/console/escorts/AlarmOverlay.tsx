@@ -60,7 +60,7 @@ function Alarm({ item, others, onHide }: Props): ReactElement {
           text={`${alarmReason(escort)} · ${age} ago${elsewhere ? ` · ${orgName}` : ''}`}
         />
         <View style={[styles.sheet, { paddingBottom: bottom }]}>
-          <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+          <ScrollView tabIndex={0} style={styles.facts} contentContainerStyle={styles.content}>
             <EscortBadges escort={escort} />
             <EscortFacts escort={escort} places={campus.places} now={now} />
             <CampusMap
@@ -136,6 +136,8 @@ const useStyles = themedStyles((colors) => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
   },
+  // The dialog puts the focus here, so that a key already on its way cannot acknowledge.
+  facts: { outlineStyle: 'solid', outlineWidth: 0 },
   content: { flexGrow: 1, gap: space.md, padding: space.gutter, paddingBottom: 0 },
   map: { minHeight: 160, borderRadius: radius.inner },
   actions: { padding: space.gutter, paddingTop: space.md },
