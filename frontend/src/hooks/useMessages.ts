@@ -32,6 +32,7 @@ interface Replying {
   sendReady: (text: string) => void;
 }
 
+const DOUBLE_TAP_MS = 1500;
 const NO_DRAFT: Reply = { text: '' };
 
 function whyNotSent(error: Error): string {
@@ -82,6 +83,9 @@ export function useReplying(report: Report, side: Side): Replying {
     sending.mutate({ reply, ready });
   }
 
+  const isDoubleTap = (text: string): boolean =>
+    sending.data?.text === text && Date.now() - sending.submittedAt < DOUBLE_TAP_MS;
+
   return {
     draft,
     busy,
@@ -91,6 +95,6 @@ export function useReplying(report: Report, side: Side): Replying {
     attach: (uri) => attaching.mutate(uri),
     detach: () => changeDraft(key, () => ({ photo: undefined })),
     sendDraft: () => send(draft, false),
-    sendReady: (text) => send({ text }, true),
+    sendReady: (text) => !isDoubleTap(text) && send({ text }, true),
   };
 }

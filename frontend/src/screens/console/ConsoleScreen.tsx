@@ -16,7 +16,7 @@ import { useServerConfig } from '@/hooks/useServerConfig';
 import { useWatched } from '@/hooks/useWatched';
 import { deskSound } from '@/services/device/deskSound';
 import { changePreferences } from '@/store/sessionStore';
-import { space, useIsDeskSize } from '@/theme';
+import { space, useColors, useIsDeskSize } from '@/theme';
 import { AdminSection } from './admin/AdminSection';
 import { ComposeAlert } from './alert/ComposeAlert';
 import { EscortsDesk } from './escorts/EscortsDesk';
@@ -52,9 +52,10 @@ function SectionTabs({
 function Warnings(): ReactElement | null {
   const soundBlocked = useWatched(deskSound.blocked);
   const noMail = useServerConfig()?.mailEnabled === false;
+  const backgroundColor = useColors().caution.tint;
   if (!soundBlocked && !noMail) return null;
   return (
-    <Stack gap="xs" role="status" style={styles.warnings}>
+    <Stack gap="xs" role="status" style={[styles.warnings, { backgroundColor }]}>
       {noMail && (
         <Fact
           icon="unsubscribe"

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
 import { Row, Stack } from '@/components/common/Layout';
 import { Sheet } from '@/components/common/Sheet';
 import { Touchable } from '@/components/common/Touchable';
@@ -24,9 +25,12 @@ function ReportMap({ pin, place }: { pin: MapMarker; place: string }): ReactElem
   const map = { campus, markers: [pin], label: `Map of the report's position: ${place}` };
   return (
     <Stack gap="xs" style={styles.half}>
-      <Touchable aria-label="Enlarge the map" onPress={() => setEnlarged(true)}>
+      <View>
         <CampusMap {...map} interactive={false} style={styles.map} />
-      </Touchable>
+        <Touchable aria-label="Enlarge the map" onPress={() => setEnlarged(true)} style={styles.enlarge}>
+          <Icon name="open-in-full" size={20} />
+        </Touchable>
+      </View>
       <AppText variant="tiny" tone="muted" selectable>
         {formatPoint(pin)}
       </AppText>
@@ -89,5 +93,6 @@ const styles = StyleSheet.create({
   halves: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   half: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
   map: { height: 170, borderRadius: radius.inner },
+  enlarge: { position: 'absolute', inset: 0, alignItems: 'flex-end', padding: space.sm },
   largeMap: { height: 420 },
 });

@@ -42,12 +42,12 @@ export function Queue({ selectedId, onOpen }: Props): ReactElement {
   const queue = useQueue(searchesAll ? { ...filter, status: undefined } : filter);
   const narrowed = Boolean(filter.q ?? filter.destination ?? filter.categoryId) || filter.status !== 'open';
 
-  function step(by: number): void {
-    const reports = queue.data ?? [];
-    const next = reports[Math.max(0, reports.findIndex(({ id }) => id === selectedId) + by)];
-    if (next) onOpen(next.id);
+  function openRow(index: number): void {
+    const report = queue.data?.[Math.max(0, index)];
+    if (report) onOpen(report.id);
   }
-  useShortcuts({ ArrowDown: () => step(1), ArrowUp: () => step(-1) });
+  const at = queue.data?.findIndex(({ id }) => id === selectedId) ?? -1;
+  useShortcuts({ ArrowDown: () => openRow(at + 1), ArrowUp: () => openRow(at - 1), KeyW: () => openRow(0) });
 
   return (
     <Stack fill gap="xs" role="region" aria-label="Queue">
