@@ -1,19 +1,18 @@
 import type { EventName } from '@campus/domain/contract/events';
 import { ROUTES, type RouteName } from '@campus/domain/contract/routes';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { createCampus, uniqueEmail } from './support/campus';
 import { connectSocket, type Input } from './support/client';
 import { makePhoto } from './support/photos';
-import { startTestServer, type TestServer, type TestUser } from './support/testServer';
+import { serverForFile } from './support/serverForFile';
+import type { TestUser } from './support/testServer';
+import { pointAt, WALK } from './support/walks';
 
-let server: TestServer;
-beforeAll(async () => void (server = await startTestServer({ liftRateLimits: true })));
-afterAll(() => server.stop());
+const server = await serverForFile({ liftRateLimits: true });
 
 const file = await makePhoto({ width: 16, height: 16 });
 const spot = { name: 'Library', lat: 49.2666, lon: -123.2551 };
-const walk = { destLat: 49.26, destLon: -123.25, expectedMinutes: 5 };
-const points = [{ lat: 49.26, lon: -123.25, accuracyM: 5, at: '2027-01-01T00:00:00Z' }];
+const points = [pointAt(0)];
 const alert = { title: 'Closed', body: 'No heat', severity: 'info', expiresAt: '2999-01-01T00:00:00Z' };
 
 async function setting() {
@@ -36,7 +35,7 @@ async function setting() {
     async escort(body?: object, alarm?: 'raised' | 'acknowledged') {
       for (const running of (await reporter.call('listMyEscorts')).items)
         await reporter.call('declareSafe', at(running));
-      const escort = await reporter.call('startEscort', { params, body: walk });
+      const escort = await reporter.call('startEscort', { params, body: WALK });
       if (alarm) await reporter.call('callForHelp', at(escort));
       if (alarm === 'acknowledged') await admin.call('acknowledgeAlarm', at(escort));
       return at(escort, body);
@@ -124,7 +123,7 @@ const ROUTE_ACCESS: Record<RouteName, [string, (s: Setting) => Input | Promise<I
   countAudience: [SECURITY, (s) => s.org()],
   endAlert: [SECURITY, async (s) => s.at(await s.admin.call('sendAlert', s.org(alert)))],
   listEscorts: [MEMBERS, async (s) => (await s.escort(), s.org())],
-  startEscort: [MEMBERS, (s) => s.org(walk)],
+  startEscort: [MEMBERS, (s) => s.org(WALK)],
   getEscort: [BOTH_SIDES, (s) => s.escort()],
   listEscortPoints: [BOTH_SIDES, (s) => s.escort()],
   addEscortPoints: [OWNER, (s) => s.escort({ points })],
@@ -151,8 +150,8 @@ test.each(Object.keys(ROUTES) as RouteName[])('who may %s', async (name) => {
 // prettier-ignore
 const EVENT_ACCESS: Record<EventName, string> = {
   'report:new': 'ado', 'report:status': 'ado', 'report:updated': 'ado', 'report:handover': 'adfo', 'report:withdrawn': 'ado',
-  'message:new': 'ado', 'alert:new': 'adfor', 'alert:ended': 'adfor', 'escort:status': 'ado', 'escort:point': 'ad',
-  'escort:alarm': 'ad', 'escort:signal_lost': 'ad', 'org:updated': 'adfor', 'membership:changed': 'o',
+  'message:new': 'ado', 'alert:new': 'adfor', 'alert:ended': 'adfor', 'escort:status': 'ado', 'escort:point': 'ado',
+  'escort:alarm': 'ado', 'escort:signal_lost': 'ado', 'org:updated': 'adfor', 'membership:changed': 'o',
 };
 
 test('who gets each event', async () => {

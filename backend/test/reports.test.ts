@@ -1,13 +1,11 @@
 import { readdir } from 'node:fs/promises';
 import sharp from 'sharp';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { createCampus } from './support/campus';
 import { isUpright, makePhoto } from './support/photos';
-import { startTestServer, type TestServer } from './support/testServer';
+import { serverForFile } from './support/serverForFile';
 
-let server: TestServer;
-beforeAll(async () => void (server = await startTestServer({ smtp: true })));
-afterAll(() => server.stop());
+const server = await serverForFile({ smtp: true });
 
 test('racing repeats make one report, and racing dispatchers one winner', async () => {
   const { reporter, dispatcher, params, reportBody } = await createCampus(server);

@@ -14,13 +14,8 @@ export function ensureUser(db: Db, user: UserRow): Promise<UserRow> {
     .executeTakeFirstOrThrow();
 }
 
-export function renameUser(db: Db, id: string, displayName: string): Promise<UserRow> {
-  return db
-    .updateTable('users')
-    .set({ displayName, named: 1 })
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+export function renameUser(db: Db, id: string, displayName: string): Promise<UserRow | undefined> {
+  return db.updateTable('users').set({ displayName, named: 1 }).where('id', '=', id).returningAll().executeTakeFirst();
 }
 
 /** Holds off other transactions that lock this user until this one ends. */
@@ -30,6 +25,11 @@ export async function lockUser(tx: Db, id: string): Promise<void> {
     .set((row) => ({ named: row.ref('named') }))
     .where('id', '=', id)
     .execute();
+}
+
+/** Changing a unique column also holds off new rows that point to this user, which `lockUser` lets through. */
+export async function lockUserForDeletion(tx: Db, id: string): Promise<void> {
+  await tx.updateTable('users').set({ email: id }).where('id', '=', id).execute();
 }
 
 /** Foreign keys remove what is the user's alone, and take their name off the rest. */

@@ -20,7 +20,7 @@ export const reportHandlers = {
   handOverReport: (context, { caller, params, body }) =>
     desk.handOverReport(context, caller, params.id, body.destination),
   markReportSeen: (context, { caller, params, body }) =>
-    messages.markReportSeen(context, caller, params.id, body.fromDesk),
+    messages.markReportSeen(context, caller, params.id, body?.fromDesk),
   listMessages: (context, { caller, params, query }) => messages.listMessages(context, caller, params.id, query),
   postMessage: (context, { caller, params, body }) => messages.postMessage(context, caller, params.id, body),
 } satisfies Partial<Handlers>;

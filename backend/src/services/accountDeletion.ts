@@ -4,7 +4,7 @@ import { seatsOf } from '../repository/members';
 import { discardLooseUploads } from '../repository/photos';
 import { findReports, lockReport, waitingReportsOf, type NamedReport } from '../repository/reports';
 import { isWalking } from '../repository/sessions';
-import { deleteUser, lockUser } from '../repository/users';
+import { deleteUser, lockUserForDeletion } from '../repository/users';
 import type { Caller, Context } from './context';
 import { requireFreeToLeave } from './members';
 import { sweepPhotos } from './photos';
@@ -16,7 +16,7 @@ export async function deleteAccount(context: Context, { id: userId }: Caller): P
   const withdrawn: NamedReport[] = [];
   await context.db.transaction().execute(async (tx) => {
     await lockOrgsOf(tx, userId);
-    await lockUser(tx, userId);
+    await lockUserForDeletion(tx, userId);
     if (await isWalking(tx, userId)) throw new Refusal('escort_running');
     for (const seat of await seatsOf(tx, userId)) await requireFreeToLeave(tx, userId, seat);
     for (const { id } of await waitingReportsOf(tx, userId)) {

@@ -23,9 +23,11 @@ export function changeStatus(
   return editReport(context, caller, id, async ({ tx, report, mine, atDesk, now, tell }) => {
     requireDesk(atDesk);
     const current = report.status as ReportStatus;
-    if (from && from !== current) {
+    const overtaken = from !== undefined && from !== current;
+    if (overtaken || (status === current && current !== 'submitted')) {
       const winner = (await changesOf(tx, id)).findLast((change) => change.status)?.byName ?? 'Someone else';
-      throw new Refusal('conflict', `${winner} already set this report to ${STATUS_LABELS[current]}.`);
+      const reason = `${winner} already set this report to ${STATUS_LABELS[current]}.`;
+      throw new Refusal(overtaken ? 'conflict' : 'wrong_status', reason);
     }
     if (!nextStatuses(current).includes(status)) {
       throw new Refusal(

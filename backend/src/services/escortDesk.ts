@@ -11,6 +11,8 @@ import { enterOrg, found } from './access';
 import type { Caller, Context } from './context';
 import { editEscort, escortView, newAlarm, pointView, requireEscortAccess, type EscortChange } from './escortState';
 
+const NOTE_BREAK = '\n\n';
+
 export async function listEscorts(
   { db, clock }: Context,
   caller: Caller,
@@ -73,10 +75,13 @@ export function acknowledgeAlarm(context: Context, caller: Caller, id: string): 
 export function closeAlarm(context: Context, caller: Caller, id: string, note: string): Promise<Escort> {
   return onAlarm(context, caller, id, (escort, now) => {
     if (escort.acknowledgedAt === null) throw new Refusal('wrong_status', 'Acknowledge the alarm before closing it.');
-    if (escort.closedAt === null)
-      return { status: 'completed', closedAt: now, endedAt: escort.endedAt ?? now, signalLost: 0, note };
-    if (escort.note !== note) throw new Refusal('conflict', 'Someone else already closed this alarm.');
-    return {};
+    if (escort.closedAt !== null) {
+      if (`${NOTE_BREAK}${escort.note}`.endsWith(NOTE_BREAK + note)) return {};
+      throw new Refusal('conflict', 'Someone else already closed this alarm.');
+    }
+    // Help can reopen a closed alarm, and what staff wrote the first time must stay.
+    const notes = escort.note === null ? note : escort.note + NOTE_BREAK + note;
+    return { status: 'completed', closedAt: now, endedAt: escort.endedAt ?? now, signalLost: 0, note: notes };
   });
 }
 

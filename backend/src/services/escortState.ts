@@ -105,19 +105,23 @@ export function scheduleOf(escort: EscortRow, { settings }: Context): EscortChan
 }
 
 export function announceEscort({ realtime }: Context, escort: EscortRow, before?: EscortRow): void {
-  const desk = rooms.desk(escort.orgId, 'security');
-  const hint = { orgId: escort.orgId, escortId: escort.id };
   const changed = (...columns: (keyof EscortRow)[]): boolean =>
     columns.some((column) => escort[column] !== before?.[column]);
+  const hint = { orgId: escort.orgId, escortId: escort.id };
   const point = lastPointOf(escort);
-  if (escort.status === 'alarm' && changed('alarmRaisedAt', 'helpPresses')) realtime.emit(desk, 'escort:alarm', hint);
-  if (escort.signalLost && changed('signalLost')) realtime.emit(desk, 'escort:signal_lost', hint);
-  if (point && changed('lastPoint')) realtime.emit(desk, 'escort:point', { ...hint, point: pointView(point) });
-  if (changed('status', 'endedAt', 'acknowledgedAt', 'alarmReason') || (!escort.signalLost && changed('signalLost'))) {
-    realtime.emit(escort.userId ? [desk, rooms.user(escort.userId)] : desk, 'escort:status', {
-      ...hint,
-      status: escort.status,
-    });
+  const sides: [room: string, audience: 'desk' | 'walker'][] = [[rooms.desk(escort.orgId, 'security'), 'desk']];
+  if (escort.userId) sides.push([rooms.user(escort.userId), 'walker']);
+
+  for (const [room, audience] of sides) {
+    const copy = { ...hint, audience };
+    if (escort.status === 'alarm' && changed('alarmRaisedAt', 'helpPresses')) realtime.emit(room, 'escort:alarm', copy);
+    if (escort.signalLost && changed('signalLost')) realtime.emit(room, 'escort:signal_lost', copy);
+    if (point && changed('lastPoint')) realtime.emit(room, 'escort:point', { ...copy, point: pointView(point) });
+  }
+  const heardAgain = !escort.signalLost && changed('signalLost');
+  if (heardAgain || changed('status', 'endedAt', 'acknowledgedAt', 'alarmReason', 'walkerSafeAt')) {
+    const everyone = sides.map(([room]) => room);
+    realtime.emit(everyone, 'escort:status', { ...hint, status: escort.status });
   }
 }
 

@@ -1,3 +1,4 @@
+import { isSecurityStaff } from '@campus/domain/rules/access';
 import { retryDelayMs } from '@campus/domain/rules/delivery';
 import { MINUTE } from '@campus/domain/rules/time';
 import type { MailRow } from '../database/tables';
@@ -50,7 +51,7 @@ async function letterFor(context: Context, mail: MailRow): Promise<Letter | unde
   const words = await wordsFor(context, mail);
   const member = words && (await findMember(context.db, words.orgId, mail.userId));
   const org = member && (await findOrgBy(context.db, 'id', member.orgId));
-  if (!org) return undefined;
+  if (!org || (mail.kind !== 'alert' && !isSecurityStaff(member.role))) return undefined;
   return {
     to: member.email,
     subject: `${words.subject} (${org.name})`,

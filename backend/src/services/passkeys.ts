@@ -5,6 +5,7 @@ import { MINUTE } from '@campus/domain/rules/time';
 import type { Passkey, passkeyAnswer, passkeyChallengeSchema, Session } from '@campus/domain/schemas/account';
 import type { Page } from '@campus/domain/schemas/common';
 import * as webAuthn from '@simplewebauthn/server';
+import { decodeAttestationObject, isoBase64URL, isoCBOR } from '@simplewebauthn/server/helpers';
 import type * as z from 'zod';
 import type { PasskeyRow } from '../database/tables';
 import { newId } from '../gateways/secrets';
@@ -20,6 +21,8 @@ type Challenge = z.output<typeof passkeyChallengeSchema>;
 type Answer = z.output<typeof passkeyAnswer>;
 
 const CHALLENGE_MS = 5 * MINUTE;
+/** WebAuthn's limit of 1,023 bytes, in base64. */
+const MAX_CREDENTIAL_ID_LENGTH = 1364;
 const siteId = (context: Context): string => new URL(context.publicUrl()).hostname;
 
 function refuse(): never {
@@ -71,15 +74,31 @@ export async function beginRegistration(context: Context, caller: Caller): Promi
   return issue(context, caller.id, options);
 }
 
+/** No attestation is asked for. Checking one would make the server fetch addresses named in the sender's certificates. */
+async function verifyUnattested(credential: Answer['credential'], expected: Awaited<ReturnType<typeof expectations>>) {
+  const { response, ...rest } = credential as unknown as webAuthn.RegistrationResponseJSON;
+  const authData = decodeAttestationObject(isoBase64URL.toBuffer(response.attestationObject)).get('authData');
+  const bare = new Map<string, string | Uint8Array | Map<string, string>>([
+    ['fmt', 'none'],
+    ['attStmt', new Map()],
+    ['authData', authData],
+  ]);
+  const attestationObject = isoBase64URL.fromBuffer(isoCBOR.encode(bare));
+  return await webAuthn.verifyRegistrationResponse({
+    ...expected,
+    response: { ...rest, response: { ...response, attestationObject } },
+  });
+}
+
 export async function finishRegistration(
   context: Context,
   caller: Caller,
   { challengeId, credential }: Answer,
 ): Promise<Passkey> {
   const expected = await expectations(context, challengeId, caller.id);
-  const response = credential as unknown as webAuthn.RegistrationResponseJSON;
-  const { registrationInfo } = await webAuthn.verifyRegistrationResponse({ ...expected, response }).catch(refuse);
+  const { registrationInfo } = await verifyUnattested(credential, expected).catch(refuse);
   const { id: credentialId, publicKey, counter } = registrationInfo?.credential ?? refuse();
+  if (credentialId.length > MAX_CREDENTIAL_ID_LENGTH) refuse();
   const saved = await store.insertPasskey(context.db, {
     id: newId(),
     userId: caller.id,

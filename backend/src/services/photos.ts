@@ -55,14 +55,16 @@ export async function takeUpload(tx: Db, claim: Parameters<typeof claimPhoto>[1]
   return photo;
 }
 
-/** A row outlives its files, so a failed removal is tried again. */
+/** A row outlives its files, so a failed removal is tried again, and holds up no other. */
 export async function sweepPhotos({ db, clock, photoFiles, log }: Context): Promise<void> {
-  try {
-    for (const { id } of await discardDuePhotos(db, clock.now())) {
-      await photoFiles.remove(id);
-      await deletePhoto(db, id);
-    }
-  } catch (err) {
+  const noteFailure = (err: unknown): [] => {
     log.error({ err }, 'photos not removed');
+    return [];
+  };
+  for (const { id } of await discardDuePhotos(db, clock.now()).catch(noteFailure)) {
+    await photoFiles
+      .remove(id)
+      .then(() => deletePhoto(db, id))
+      .catch(noteFailure);
   }
 }

@@ -3,6 +3,7 @@ import { saveMember, savePushToken, seatsOf } from '../repository/members';
 import { lockOrg } from '../repository/orgs';
 import { renameUser } from '../repository/users';
 import type { Db } from '../database/tables';
+import { found } from './access';
 import type { Caller, Context } from './context';
 import { userView } from './sessions';
 
@@ -14,7 +15,7 @@ export async function lockOrgsOf(tx: Db, userId: string): Promise<void> {
 export function rename({ db }: Context, caller: Caller, displayName: string): Promise<User> {
   return db.transaction().execute(async (tx) => {
     await lockOrgsOf(tx, caller.id);
-    const user = await renameUser(tx, caller.id, displayName);
+    const user = found(await renameUser(tx, caller.id, displayName));
     for (const seat of await seatsOf(tx, user.id))
       await saveMember(tx, { ...seat, userId: user.id, displayName, email: user.email });
     return userView(user);

@@ -1,4 +1,5 @@
 import { Refusal } from '@campus/domain/contract/errors';
+import { LATE_FIX_WINDOW_MS, REQUEST_TIMEOUT_MS } from '@campus/domain/rules/delivery';
 import { LIMITS } from '@campus/domain/rules/limits';
 import { canWithdraw } from '@campus/domain/rules/status';
 import type { reportAmendment, ReportDetail } from '@campus/domain/schemas/report';
@@ -16,6 +17,12 @@ function requireReporter(mine: boolean): void {
   if (!mine) throw new Refusal('wrong_role', 'Only the person who sent this report can do this.');
 }
 
+/** A report says where its writer was, never where they went next. The request's own delay makes a fix look newer. */
+function acceptsFix({ status, locationOff, locationSource, createdAt }: NamedReport, locatedAt: number): boolean {
+  const inTime = locatedAt <= createdAt + LATE_FIX_WINDOW_MS + REQUEST_TIMEOUT_MS;
+  return inTime && status !== 'closed' && !locationOff && (locationSource ?? 'gps') === 'gps';
+}
+
 export function amendReport(
   context: Context,
   caller: Caller,
@@ -24,7 +31,7 @@ export function amendReport(
 ): Promise<ReportDetail> {
   return editReport(context, caller, id, async ({ tx, report, org, mine, atDesk, now, tell }) => {
     requireReporter(mine);
-    const takesFix = fix && !report.locationOff && (report.locationSource ?? 'gps') === 'gps';
+    const takesFix = fix && acceptsFix(report, now - fix.locatedAgoMs);
     const arrived = ownPhotos(id, await photosOfReports(tx, [id])).length;
     const amended = await saveReport(tx, report, {
       ...(takesFix && (await positionOf(tx, org, fix, now))),

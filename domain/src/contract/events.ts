@@ -21,6 +21,11 @@ interface Sided {
   audience: 'reporter' | 'desk';
 }
 
+/** An escort's room is its walker and its security desk. Only the desk's copy is a call to act. */
+interface EscortSided {
+  audience: 'walker' | 'desk';
+}
+
 /** Everything that the server emits, by name. Clients emit nothing: writes go over HTTP. */
 export interface EventPayloads {
   'report:new': ReportHint & Sided & { destination: Destination };
@@ -34,9 +39,9 @@ export interface EventPayloads {
   'alert:new': Alert & { alertId: string };
   'alert:ended': Alert & { alertId: string };
   'escort:status': EscortHint & { status: Escort['status'] };
-  'escort:point': EscortHint & { point: EscortPoint };
-  'escort:alarm': EscortHint;
-  'escort:signal_lost': EscortHint;
+  'escort:point': EscortHint & EscortSided & { point: EscortPoint };
+  'escort:alarm': EscortHint & EscortSided;
+  'escort:signal_lost': EscortHint & EscortSided;
   /** The organization's settings, categories or places changed. */
   'org:updated': OrgHint;
   /** This user joined, left or has a new role. */

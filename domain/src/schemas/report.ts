@@ -163,7 +163,7 @@ export const photoAttachment = z.object({ fileRef: idSchema });
 
 /** Staff act as the reporter on a report of their own, unless they say that they are at the desk. */
 const fromDesk = z.boolean().optional();
-export const seenRequest = z.object({ fromDesk });
+export const seenRequest = z.object({ fromDesk }).nullish();
 
 export const messageSchema = z.object({
   id: idSchema,
