@@ -42,8 +42,8 @@ test('imports at once add each place once, and a namesake elsewhere is another p
 test.each([
   ['projected coordinates', 'name,lat,lon\nHall,49.2701,-123.2401\nShed,5457000.123,481000.456\n', /row 3.*degrees/i],
   ['coarse coordinates', 'name,lat,lon\nHall,49.2,-123.2\n', /coarse/],
-  ['an empty file', '', /empty/],
-])('%s are refused with the cause, and nothing changes', async (_name, file, cause) => {
+  ['no contents', '', /empty/],
+])('a file with %s is refused with the cause, and nothing changes', async (_name, file, cause) => {
   const { send, stored } = await importer();
   await send(CSV);
   const before = await stored();

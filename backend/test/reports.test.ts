@@ -2,7 +2,7 @@ import { readdir } from 'node:fs/promises';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { createCampus } from './support/campus';
-import { isUpright, makePhoto } from './support/photos';
+import { EXIF_OWNER, isUpright, makePhoto } from './support/photos';
 import { serverForFile } from './support/serverForFile';
 
 const server = await serverForFile({ smtp: true });
@@ -44,6 +44,8 @@ test('a photo is stored upright without metadata, and goes with its report', asy
   const stored = await reporter.call('getPhoto', { params: { fileRef } });
   const { width, height, exif } = await sharp(stored).metadata();
   expect([width, height, exif, await isUpright(stored)]).toEqual([1600, 1067, undefined, true]);
+  const thumb = await reporter.call('getPhoto', { params: { fileRef }, query: { size: 'thumb' } });
+  expect([file, stored, thumb].map((bytes) => bytes.includes(EXIF_OWNER))).toEqual([true, false, false]);
   const body = reportBody({ fileRefs: [fileRef] });
   const { id } = await reporter.call('createReport', { params, body });
   await reporter.call('deleteReport', { params: { id } });

@@ -17,7 +17,7 @@ export function found<T>(record: T | undefined): T {
   return record;
 }
 
-export function requireRole(role: Role, need: Need): void {
+function requireRole(role: Role, need: Need): void {
   if (!NEEDS[need].allows(role)) throw new Refusal('wrong_role', `Only ${NEEDS[need].who} can do this.`);
 }
 
