@@ -1,4 +1,4 @@
-import { HOUR, MINUTE } from '@campus/domain/rules/time';
+import { HOUR, MINUTE } from '../domain/src/rules/time';
 import { createCampus } from '../backend/test/support/campus';
 import { DESK, SMALL_PHONE } from './support/browser';
 import { expect, expectAccessible, test } from './support/fixtures';

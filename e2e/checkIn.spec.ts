@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { MINUTE } from '@campus/domain/rules/time';
+import { MINUTE } from '../domain/src/rules/time';
 import sharp from 'sharp';
 import { SMALL_PHONE } from './support/browser';
 import { expect, expectAccessible, test } from './support/fixtures';

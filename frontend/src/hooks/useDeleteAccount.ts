@@ -1,9 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { api } from '@/services/api/api';
-import { photoFiles } from '@/services/media/photoFiles';
 import { dropSession } from '@/services/session/credentials';
-import { keyValue } from '@/services/storage/keyValue';
-import { eraseAccountRecords } from '@/services/storage/records';
+import { eraseDeviceData } from '@/services/session/endSession';
 import { useAccount } from './useAccount';
 
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
@@ -13,7 +11,7 @@ export function useDeleteAccount(): UseMutationResult<void, Error, void> {
       await api('deleteMe');
       // The closed socket may have ended the session before this reply came, so the erasing goes by id.
       await dropSession();
-      await Promise.all([eraseAccountRecords(keyValue, userId), photoFiles(userId).erase()]);
+      await eraseDeviceData(userId);
     },
   });
 }

@@ -8,6 +8,7 @@ import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Row, Stack } from '../common/Layout';
+import { joinFacts } from '../reports/wording';
 import { SEVERITY_LOOKS } from './severity';
 
 interface Props {
@@ -43,9 +44,7 @@ export function AlertCard({ alert, now, orgName, children }: Props): ReactElemen
         <Row>
           <Icon name="schedule" size={16} />
           <AppText variant="small" tone="muted" style={styles.fact}>
-            {[`${expired ? 'Ended' : 'Until'} ${formatTime(alert.expiresAt, now)}`, orgName]
-              .filter(Boolean)
-              .join(' · ')}
+            {joinFacts(`${expired ? 'Ended' : 'Until'} ${formatTime(alert.expiresAt, now)}`, orgName)}
           </AppText>
         </Row>
         {children}
