@@ -12,7 +12,7 @@ import { expo } from './expo';
 const WEB = 'dist/web';
 const STAMP = '.cache/web-inputs';
 const WEB_INPUTS = ['package-lock.json', 'scripts', 'domain/src'].concat(
-  ['src', 'assets', 'public', 'web', 'App.tsx', 'index.ts', 'app.config.ts', 'babel.config.js'].map(
+  ['src', 'assets', 'public', 'web', 'App.tsx', 'index.ts', 'app.config.ts', 'babel.config.js', 'metro.config.js'].map(
     (name) => `frontend/${name}`,
   ),
 );
@@ -54,7 +54,7 @@ async function buildServiceWorker(): Promise<void> {
 
 async function precompress(file: string): Promise<void> {
   const bytes = await readFile(file);
-  const params = { [constants.BROTLI_PARAM_QUALITY]: 10 };
+  const params = { [constants.BROTLI_PARAM_QUALITY]: constants.BROTLI_MAX_QUALITY };
   await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, { params }));
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
 }

@@ -4,7 +4,7 @@ import { Toast } from '@/components/common/Toast';
 import { useOrgs } from '@/hooks/useOrgs';
 import { api } from '@/services/api/api';
 import { onShortcut } from '@/services/device/shortcut';
-import { pushGateway } from '@/services/notifications/pushGateway';
+import { onNoticeWithdrawn, pushGateway } from '@/services/notifications/pushGateway';
 import type { Notice } from '@/services/notifications/types';
 import { inBackground } from '@/utils/inBackground';
 
@@ -25,6 +25,7 @@ export function Notices({ open }: { open: (link: string) => void }): ReactElemen
       pushGateway.onReceive((next) =>
         setNotice((shown) => (shown?.channel === 'emergency' && next.channel !== 'emergency' ? shown : next)),
       ),
+      onNoticeWithdrawn((id) => setNotice((shown) => (shown?.id === id ? null : shown))),
       pushGateway.onOpen(open),
       onShortcut(open),
     ];

@@ -8,6 +8,7 @@ import { Touchable } from './Touchable';
 interface Props {
   title: string;
   detail?: string;
+  detailLines?: number;
   icon?: IconName;
   tone?: Tone;
   /** Defaults to a chevron on a row that can be pressed. */
@@ -15,14 +16,14 @@ interface Props {
   onPress?: () => void;
 }
 
-function Content({ title, detail, icon, tone, trailing }: Props): ReactElement {
+function Content({ title, detail, detailLines, icon, tone, trailing }: Props): ReactElement {
   return (
     <>
       {icon && <IconDisc name={icon} size={40} tone={tone} />}
       <View style={styles.words}>
         <AppText variant="strong">{title}</AppText>
         {detail && (
-          <AppText variant="small" tone="muted">
+          <AppText variant="small" tone="muted" numberOfLines={detailLines}>
             {detail}
           </AppText>
         )}

@@ -20,7 +20,15 @@ export function Toast({ title, body, tone, onOpen, onDismiss }: Props): ReactEle
     <Animated.View entering={FadeIn} role="status" style={[styles.place, { top: useSafeAreaInsets().top }]}>
       <Card raised tone={tone} style={styles.card}>
         <View style={styles.words}>
-          <ListRow icon="notifications" tone={tone} title={title} detail={body} trailing={null} onPress={onOpen} />
+          <ListRow
+            icon="notifications"
+            tone={tone}
+            title={title}
+            detail={body}
+            detailLines={3}
+            trailing={null}
+            onPress={onOpen}
+          />
         </View>
         <IconButton label="Dismiss" icon="close" onPress={onDismiss} />
       </Card>

@@ -1,9 +1,7 @@
 import { isExpired, newestFirst } from '@campus/domain/rules/alertLife';
 import { DAY } from '@campus/domain/rules/time';
 import { alertSchema, type Alert } from '@campus/domain/schemas/alert';
-import { inBackground } from '@/utils/inBackground';
-import { notifier } from '../notifications/notifier';
-import { deliverNotice } from '../notifications/pushGateway';
+import { deliverNotice, recallNotice } from '../notifications/pushGateway';
 import type { Notice } from '../notifications/types';
 import { currentSession } from '../session/credentials';
 import { exclusive } from '../storage/exclusive';
@@ -45,5 +43,5 @@ export function announceOnce(userId: string, alerts: readonly Alert[]): Promise<
 }
 
 export function withdrawNotice(alert: Alert): void {
-  inBackground(notifier.cancel(noticeId(alert)));
+  recallNotice(noticeId(alert));
 }

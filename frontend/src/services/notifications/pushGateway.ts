@@ -34,5 +34,14 @@ export function deliverNotice(notice: Notice): void {
   inBackground(deliver(notice));
 }
 
+const withdrawn = createSignal<string>();
+export const onNoticeWithdrawn = withdrawn.listen;
+
+/** Takes back a notice that is no longer true, from the tray and from the screen. */
+export function recallNotice(id: string): void {
+  withdrawn.emit(id);
+  inBackground(notifier.cancel(id));
+}
+
 // The next user of this device must not find the last one's notices.
 currentSession.listen((session) => session === null && inBackground(notifier.cancelAll()));
