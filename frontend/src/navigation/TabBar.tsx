@@ -37,15 +37,13 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               onPress={() => navigation.navigate(name, undefined, { merge: true })}
               style={[styles.tab, rail && styles.railTab]}
             >
-              <View>
-                <Icon name={ICONS[name as keyof TabParams]} color={color} />
-                <View style={styles.badge}>
-                  <CountPill count={Number(tabBarBadge ?? 0)} />
-                </View>
-              </View>
+              <Icon name={ICONS[name as keyof TabParams]} color={color} />
               <AppText variant="caption" color={color} numberOfLines={1} allowFontScaling={false} style={styles.label}>
                 {title}
               </AppText>
+              <View style={styles.badge}>
+                <CountPill count={Number(tabBarBadge ?? 0)} />
+              </View>
             </Touchable>
           );
         })}
@@ -60,6 +58,6 @@ const useStyles = themedStyles((colors) => ({
   tabs: { flexDirection: 'row' },
   tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 2, minHeight: 58 },
   railTab: { minHeight: 72 },
-  badge: { position: 'absolute', top: -6, left: 16, flexDirection: 'row', width: 60 },
+  badge: { position: 'absolute', top: 4, left: '50%', marginLeft: 4, flexDirection: 'row', width: 60 },
   label: { fontSize: 11, lineHeight: 14, letterSpacing: 0.2 },
 }));
