@@ -1,8 +1,8 @@
 import { HOUR, MINUTE } from './time';
 
-export const ASSUMED_PCT_PER_HOUR = 12;
+const ASSUMED_PCT_PER_HOUR = 12;
 /** Three of the 5% steps in which some phones report. */
-export const ENOUGH_DROP_PCT = 15;
+const ENOUGH_DROP_PCT = 15;
 /** Older walks are forgotten, so the rate follows an ageing battery. */
 export const REMEMBERED_WALKS = 30;
 /** Across a longer gap the phone may have been off, or on a charger. */

@@ -26,7 +26,7 @@ export function withPoints(points: ReadonlyMap<string, EscortPoint>): Patch {
     });
 }
 
-export function needsAcknowledging({ status, alarm }: Escort): boolean {
+function needsAcknowledging({ status, alarm }: Escort): boolean {
   return status === 'alarm' && !alarm?.acknowledgedAt;
 }
 
