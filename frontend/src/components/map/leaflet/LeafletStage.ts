@@ -59,6 +59,12 @@ export class LeafletStage {
         if (key === 'Enter' && target === this.container) this.pick(this.map.getCenter());
       },
     });
+    // Leaflet focuses the map by script on a tap, which browsers then mark as they would for a keyboard.
+    for (const type of ['pointerdown', 'keyup']) {
+      this.container.addEventListener(type, () =>
+        this.container.classList.toggle('campus-map-keyed', type === 'keyup'),
+      );
+    }
     this.resizes.observe(this.container);
   }
 

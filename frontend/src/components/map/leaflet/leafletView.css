@@ -12,7 +12,16 @@
   background: var(--map-ground);
   color: var(--map-text);
   font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
-  outline-offset: -3px;
+  outline: none;
+}
+
+.campus-map-keyed:focus::before {
+  content: '';
+  position: absolute;
+  z-index: 700;
+  inset: 0;
+  border: 3px solid var(--map-text);
+  pointer-events: none;
 }
 
 .campus-map-dark .leaflet-tile-pane {
@@ -24,7 +33,7 @@
 }
 
 /* With a keyboard, the arrows move the map and Enter drops the pin on this sight. */
-.campus-map-pickable:focus-visible::after {
+.campus-map-pickable.campus-map-keyed:focus::after {
   content: '';
   position: absolute;
   z-index: 700;
