@@ -1,11 +1,9 @@
-import type { Page } from '@playwright/test';
 import { DESK, HERE, SMALL_PHONE } from './support/browser';
+import { button } from './support/desk';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { chooseFile, dragPin, HALLS, MARKUP_NAME, placeLabel, searchFor, storedPlaces } from './support/places';
+import { chooseFile, dragPin, importHalls, MARKUP_NAME, placeLabel, searchFor, storedPlaces } from './support/places';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const csv = (text: string) => ({ name: 'buildings.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
-const importHalls = (campus) => campus.admin.call('importPlaces', { params: campus.params, file: HALLS });
 
 test('an import is previewed with its notes, applied once, and drawn', async ({ open, campus }) => {
   const page = await open(campus.admin, '/admin/places', { viewport: SMALL_PHONE });

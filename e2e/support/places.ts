@@ -17,7 +17,7 @@ function hall(name: string, east: number, north: number, half: number) {
   return { type: 'Feature', properties: { name }, geometry: { type: 'Polygon', coordinates: [ring] } };
 }
 
-export const HALLS = JSON.stringify({
+const HALLS = JSON.stringify({
   type: 'FeatureCollection',
   features: [
     hall('Marsh Library', 0, 0, 0.0003),
@@ -26,6 +26,10 @@ export const HALLS = JSON.stringify({
     hall(MARKUP_NAME, -0.003, -0.001, 0.0002),
   ],
 });
+
+export function importHalls({ admin, params }: Campus) {
+  return admin.call('importPlaces', { params, file: HALLS });
+}
 
 export function placeLabel(within: Page | Locator, name: string) {
   return within.locator('.campus-label').filter({ hasText: name });
