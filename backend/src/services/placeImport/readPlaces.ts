@@ -7,7 +7,7 @@ import { interiorPoint } from './interiorPoint';
 import { readCsv } from './readCsv';
 import { readGeoJson } from './readGeoJson';
 
-export interface ImportedPlace extends LatLon {
+interface ImportedPlace extends LatLon {
   name: string;
   outline: Outline | null;
 }

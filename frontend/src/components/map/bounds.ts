@@ -43,7 +43,3 @@ export function campusBounds(places: readonly Place[]): Bounds | null {
 export function overlaps(a: Bounds, b: Bounds): boolean {
   return a.west <= b.east && a.east >= b.west && a.south <= b.north && a.north >= b.south;
 }
-
-export function contains(box: Bounds, { lat, lon }: LatLon): boolean {
-  return lat >= box.south && lat <= box.north && lon >= box.west && lon <= box.east;
-}
