@@ -5,14 +5,18 @@ import { fileURLToPath } from 'node:url';
 import { version } from '../../package.json';
 import { startApp } from './app';
 import { readSettings, SETTING_NAMES, StartupError } from './config/settings';
+import { backup } from './operations/backup';
+import { restore } from './operations/restore';
 import { seedDemoCampus } from './services/demoCampus';
 
 const HELP = `Usage: campus-safety COMMAND
 
-  serve       Serve the API and the web app
-  demo        Serve a made-up campus to this machine only, and keep nothing
-  --help      Show this text
-  --version   Show the version
+  serve          Serve the API and the web app
+  demo           Serve a made-up campus to this machine only, and keep nothing
+  backup FILE    Save the database and photos to a new file, also while serving
+  restore FILE   Fill an empty DATA_DIR from a backup
+  --help         Show this text
+  --version      Show the version
 
 Settings come from the environment:
 ${SETTING_NAMES.map((name) => `  ${name}`).join('\n')}`;
@@ -50,6 +54,11 @@ async function main(args: string[]): Promise<void> {
   if (command === '--version') return console.log(version);
   if (command === 'serve' && rest.length === 0) return serve();
   if (command === 'demo' && rest.length === 0) return demo();
+  if (command === 'backup' || command === 'restore') {
+    const [file] = rest;
+    if (!file || rest.length > 1) throw new StartupError(`Name one file: campus-safety ${command} FILE.`);
+    return console.log(await { backup, restore }[command](readSettings(process.env), file));
+  }
   throw new StartupError(`“${args.join(' ')}” is not a command. See campus-safety --help.`);
 }
 

@@ -1,0 +1,26 @@
+// Given the path of an installed `campus-safety`, fails unless it serves the web app and carries a report to the desk.
+import assert from 'node:assert/strict';
+import { createCampus } from '../test/support/campus';
+import { cleanUp } from './support/processes';
+import { startProgram } from './support/program';
+import { useEveryFeature } from './support/scenes';
+
+try {
+  const program = await startProgram({ command: [process.argv[2]] });
+  const page = await (await fetch(program.url)).text();
+  const script = /<script[^>]* src="([^"]+)"/.exec(page)?.[1];
+  assert(script, 'The first page loads no script.');
+  const bundle = await fetch(new URL(script, program.url));
+  assert.match(bundle.headers.get('content-type') ?? '', /javascript/);
+  assert.match(await bundle.text(), /Report a Problem/);
+
+  const campus = await createCampus(program);
+  const desk = await campus.dispatcher.connect();
+  const report = await useEveryFeature(campus);
+  assert.equal((await desk.waitFor('report:new')).reportId, report.id);
+  const photo = await campus.dispatcher.request('getPhoto', { params: { fileRef: report.photos[0].fileRef } });
+  assert.equal(photo.headers.get('content-type'), 'image/jpeg');
+  assert.equal(await program.stop(), 0);
+} finally {
+  await cleanUp();
+}
