@@ -34,7 +34,7 @@ const mostly = <T>(usual: fc.Arbitrary<T>, rare: fc.Arbitrary<unknown> = junk) =
 function fitting(shape: Shape, known: Known, field = ''): fc.Arbitrary<unknown> {
   const inner = (part: unknown, name = field) => mostly(fitting(part as Shape, known, name));
   const { anyOf, type, format, properties = {}, required = [], minimum = 0, maximum = 100 } = shape;
-  if (field in known) return fc.constant(known[field]);
+  if (field in known && type !== 'array') return fc.constant(known[field]);
   if (field === 'cursor') return cursor;
   if (field === 'active' || field === 'dryRun') return fc.boolean();
   // The other choice is always null, which the faults supply.
