@@ -67,6 +67,19 @@ test('a new report brings a sound, a notice, a badge and a title, and waits in o
   await expect(rows(desk).last()).not.toContainText('Unread');
 });
 
+test('a reply to a resolved report brings it back into the queue until it is read', async ({ campus, open }) => {
+  const params = { id: (await campus.sendReport()).id };
+  for (const status of ['acknowledged', 'in_progress', 'resolved'])
+    await campus.dispatcher.call('changeStatus', { params, body: { status } });
+  const desk = await open(campus.dispatcher, '/console', atDesk);
+  await expect(desk.getByText('No open reports')).toBeVisible();
+  await campus.reporter.call('postMessage', { params, body: { text: 'He is back' } });
+  await expect(rows(desk)).toHaveText([/Resolved.*Unread/]);
+  await rows(desk).click();
+  await expect(messagesOf(desk)).toContainText('He is back');
+  await expect(desk.getByText('No open reports')).toBeVisible();
+});
+
 test('the Console says when the browser has blocked its sound', async ({ campus, open }) => {
   const desk = await open(campus.dispatcher, '/console', atDesk);
   await expect(desk.getByText('No open reports')).toBeVisible();

@@ -28,18 +28,25 @@ export function useMyReports(): Paged<Report> {
   );
 }
 
-export function useQueue(filter: ReportFilter): Paged<Report> {
+export function useQueue(filter: ReportFilter, enabled = true): Paged<Report> {
   const { id, role } = useOrg();
   return usePagedQuery(
     [...REPORT_KEYS.list(id, 'desk'), role, filter],
     (cursor) => api('listReports', { params: { id }, query: { ...filter, scope: 'queue', cursor } }),
-    { keepPrevious: true, meta: { persist: !filter.q } },
+    { enabled, keepPrevious: true, meta: { persist: !filter.q } },
   );
 }
 
 export function useReportCounts(): UseQueryResult<ReplyOf<Routes['countReports']>> {
   const { id } = useOrg();
   return useQuery({ queryKey: REPORT_KEYS.counts(id), queryFn: () => api('countReports', { params: { id } }) });
+}
+
+/** Resolved reports with an unread reply, such as "He is back". The list of open reports leaves them out. */
+export function useAnsweredAfterResolving(): Report[] {
+  const anyUnread = Boolean(useReportCounts().data?.unread);
+  const resolved = useQueue({ status: 'resolved' }, anyUnread).data;
+  return (anyUnread && resolved?.filter(({ unreadByStaff }) => unreadByStaff)) || [];
 }
 
 /** A report that was withdrawn or handed over has no `data`: its copy on this device is dropped. */

@@ -41,6 +41,7 @@ const report = {
   createdAt,
 };
 const JPEG = 'data:image/jpeg;base64,AAAA';
+const untypedBlob = { type: '', size: 3, slice: (_start, _end, type) => ({ type }) };
 const callsTo = (name) => jest.mocked(api).mock.calls.filter(([called]) => called === name);
 let client;
 let download;
@@ -49,10 +50,14 @@ beforeEach(() => {
   client = createQueryClient();
   currentSession.set({ token: 'secret', user: { id: 'dana' } });
   inForeground.set(true);
-  download = jest.spyOn(axios, 'get').mockResolvedValue({ data: { type: 'image/jpeg' } });
+  download = jest
+    .spyOn(axios, 'get')
+    .mockResolvedValue({ data: untypedBlob, headers: { 'content-type': 'image/jpeg' } });
   global.FileReader = class {
-    result = JPEG;
-    readAsDataURL = () => this.onload();
+    readAsDataURL({ type }) {
+      this.result = `data:${type};base64,AAAA`;
+      this.onload();
+    }
   };
   let seenAt = null;
   jest

@@ -38,10 +38,12 @@ function SectionTabs({
 }): ReactElement | null {
   const { role } = useOrg();
   const counts = useReportCounts().data;
+  // A phone has no room for the count, and shows it on the tab bar.
+  const wide = useIsDeskSize();
   const options = SECTIONS.filter(({ allows }) => allows(role)).map(({ value, label }) => ({
     value,
     label,
-    count: value === 'reports' && counts ? counts.waiting + counts.unread : undefined,
+    count: wide && value === 'reports' && counts ? counts.waiting + counts.unread : undefined,
   }));
   return options.length > 1 ? (
     <Choices scrolls label="Console section" options={options} value={value} onChange={onChange} />

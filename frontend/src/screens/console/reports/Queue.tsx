@@ -11,7 +11,7 @@ import { ReportCard } from '@/components/reports/ReportCard';
 import { useCategories } from '@/hooks/useCategories';
 import { useNow } from '@/hooks/useNow';
 import { useOrg } from '@/hooks/useOrgs';
-import { useQueue } from '@/hooks/useReports';
+import { useAnsweredAfterResolving, useQueue } from '@/hooks/useReports';
 import { useShortcuts } from '@/hooks/useShortcuts';
 
 interface Props {
@@ -33,14 +33,24 @@ function TickingCard({ report, selected, onOpen }: RowProps): ReactElement {
 
 const QueueRow = memo(TickingCard);
 
+function afterWaiting(open: Report[], extra: Report[]): Report[] {
+  if (extra.length === 0) return open;
+  const waiting = open.filter(({ status }) => status === 'submitted');
+  const missing = extra.filter(({ id }) => !open.some((report) => report.id === id));
+  return [...waiting, ...missing, ...open.slice(waiting.length)];
+}
+
 export function Queue({ selectedId, onOpen }: Props): ReactElement {
   const { role } = useOrg();
   const [filter, setFilter] = useState(OPEN_REPORTS);
   const categories = useCategories().data ?? [];
   // A search looks beyond the open reports, since what is sought is often over.
   const searchesAll = Boolean(filter.q) && filter.status === 'open';
-  const queue = useQueue(searchesAll ? { ...filter, status: undefined } : filter);
+  const listed = useQueue(searchesAll ? { ...filter, status: undefined } : filter);
   const narrowed = Boolean(filter.q ?? filter.destination ?? filter.categoryId) || filter.status !== 'open';
+
+  const answered = useAnsweredAfterResolving();
+  const queue = narrowed ? listed : { ...listed, data: listed.data && afterWaiting(listed.data, answered) };
 
   function openRow(index: number): void {
     const report = queue.data?.[Math.max(0, index)];

@@ -1,6 +1,6 @@
 import { isStaff, worksAt } from '@campus/domain/rules/access';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { IconButton } from '@/components/common/Button';
 import { Callout } from '@/components/common/Callout';
 import { Stack } from '@/components/common/Layout';
@@ -68,7 +68,7 @@ export function ReportsDesk({ selectedId, onSelect }: Props): ReactElement {
       ) : (
         wide && (
           <View style={[styles.fill, styles.vacant]}>
-            <EmptyState icon="forum" title="Choose a report" hint={KEYS_HINT} />
+            <EmptyState icon="forum" title="Choose a report" hint={Platform.OS === 'web' ? KEYS_HINT : undefined} />
           </View>
         )
       )}
