@@ -37,5 +37,5 @@ export function CallButtons({ org: { securityPhone, emergencyPhone }, urgent }: 
 const styles = StyleSheet.create({
   row: { alignItems: 'stretch' },
   short: { flexGrow: 1, paddingHorizontal: space.sm },
-  long: { flexGrow: 1, flexBasis: 160, paddingHorizontal: space.sm },
+  long: { flexGrow: 8, flexBasis: 160 },
 });
