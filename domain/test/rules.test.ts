@@ -58,6 +58,11 @@ describe('the place at a point', () => {
     expect(placeAt(north(5), [kiosk, hall]).name).toBe('Hall');
   });
 
+  it('measures to the wall of a large building, not to its middle', () => {
+    expect(placeAt(north(-2), [kiosk, hall]).name).toBe('Hall');
+    expect([474, 476].map((metres) => placeAt(north(metres), [hall])?.name)).toEqual(['Hall', undefined]);
+  });
+
   it('falls back to the nearest within 75 m', () => {
     expect(placeAt(north(-84), [hall, kiosk]).name).toBe('Kiosk');
     expect(placeAt(north(-86), [hall, kiosk])).toBeUndefined();

@@ -30,10 +30,10 @@ function boxed(place: Place): Boxed {
     east: place.lon + across,
   };
   for (const [lon, lat] of place.outline?.flat(2) ?? []) {
-    box.south = Math.min(box.south, lat);
-    box.north = Math.max(box.north, lat);
-    box.west = Math.min(box.west, lon);
-    box.east = Math.max(box.east, lon);
+    box.south = Math.min(box.south, lat - MARGIN_DEGREES);
+    box.north = Math.max(box.north, lat + MARGIN_DEGREES);
+    box.west = Math.min(box.west, lon - across);
+    box.east = Math.max(box.east, lon + across);
   }
   return box;
 }

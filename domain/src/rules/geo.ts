@@ -13,6 +13,7 @@ interface Locatable extends LatLon {
   outline?: Outline | null;
 }
 
+const METRES_PER_DEGREE = 111_195;
 const NEARBY_PLACE_M = 75;
 const APPROXIMATE_ABOVE_M = 50;
 
@@ -24,11 +25,31 @@ export function isApproximate(accuracyM: number | null | undefined): boolean {
   return (accuracyM ?? 0) > APPROXIMATE_ABOVE_M;
 }
 
-function nearest<P extends Locatable>(point: LatLon, places: readonly P[], withinM: number): P | undefined {
+/** To the nearest wall, or to the point of a place with no outline. A campus is small enough to treat as flat. */
+function metresToPlace(point: LatLon, place: Locatable): number {
+  if (!place.outline) return metresBetween(point, place);
+  const eastPerDegree = METRES_PER_DEGREE * Math.cos((point.lat * Math.PI) / 180);
+  let least = Infinity;
+  for (const ring of place.outline.flat()) {
+    const corners = ring.map(([lon, lat]) => ({
+      x: (lon - point.lon) * eastPerDegree,
+      y: (lat - point.lat) * METRES_PER_DEGREE,
+    }));
+    corners.forEach((from, index) => {
+      const to = corners[index + 1] ?? from;
+      const [dx, dy] = [to.x - from.x, to.y - from.y];
+      const along = Math.min(1, Math.max(0, -(from.x * dx + from.y * dy) / (dx * dx + dy * dy || 1)));
+      least = Math.min(least, Math.hypot(from.x + along * dx, from.y + along * dy));
+    });
+  }
+  return least;
+}
+
+function nearest<P>(places: readonly P[], metresTo: (place: P) => number, withinM: number): P | undefined {
   let best: P | undefined;
   let bestM = withinM;
   for (const place of places) {
-    const metres = metresBetween(point, place);
+    const metres = metresTo(place);
     if (metres <= bestM) [best, bestM] = [place, metres];
   }
   return best;
@@ -40,5 +61,8 @@ export function placeAt<P extends Locatable>(point: LatLon, places: readonly P[]
     ({ outline }) =>
       outline && booleanPointInPolygon([point.lon, point.lat], { type: 'MultiPolygon', coordinates: outline }),
   );
-  return nearest(point, holding, Infinity) ?? nearest(point, places, NEARBY_PLACE_M);
+  return (
+    nearest(holding, (place) => metresBetween(point, place), Infinity) ??
+    nearest(places, (place) => metresToPlace(point, place), NEARBY_PLACE_M)
+  );
 }
