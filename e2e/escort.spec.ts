@@ -2,7 +2,7 @@ import { MINUTE } from '@campus/domain/rules/time';
 import type { Page } from '@playwright/test';
 import { DESK, HERE, SMALL_PHONE } from './support/browser';
 import { expect, expectAccessible, test } from './support/fixtures';
-import { HALLS, searchFor } from './support/places';
+import { importHalls, searchFor } from './support/places';
 
 const PLAN = { destLat: HERE.latitude + 0.001, destLon: HERE.longitude + 0.003, expectedMinutes: 20 };
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
@@ -31,7 +31,7 @@ async function start(page: Page) {
 }
 
 test.beforeEach(async ({ campus: { admin, params } }) => {
-  await admin.call('importPlaces', { params, file: HALLS });
+  await importHalls({ admin, params });
   await admin.call('updateOrg', { params, body: { securityPhone: '604 555 0100', emergencyPhone: '911' } });
 });
 

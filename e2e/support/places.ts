@@ -27,7 +27,7 @@ const HALLS = JSON.stringify({
   ],
 });
 
-export function importHalls({ admin, params }: Campus) {
+export function importHalls({ admin, params }: Pick<Campus, 'admin' | 'params'>) {
   return admin.call('importPlaces', { params, file: HALLS });
 }
 
