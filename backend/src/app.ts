@@ -92,7 +92,10 @@ export async function startApp({ settings, ...options }: AppOptions): Promise<Ru
 
   async function release(): Promise<void> {
     const impatience = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+    // A connection that was busy when the server closed would otherwise be kept alive to the end of the grace.
+    const sweep = setInterval(() => app.server.closeIdleConnections(), SECOND / 10);
     await app.close();
+    clearInterval(sweep);
     clearTimeout(impatience);
     await sockets.close();
     context.mailer?.close();

@@ -4,6 +4,7 @@ import type { Page } from '@campus/domain/schemas/common';
 import type { Member } from '@campus/domain/schemas/organization';
 import type { Db, UserRow } from '../database/tables';
 import { contains, fetchPage, mapPage, searchWords, TEXT_THEN_ID, type Order, type PageRequest } from './paging';
+import { precompiled } from './precompiled';
 
 export interface Seat {
   orgId: string;
@@ -40,9 +41,9 @@ export async function pageMembers(db: Db, orgId: string, request: PageRequest & 
   return mapPage(page, ({ userId, role, displayName, email }) => ({ userId, orgId, role, displayName, email }));
 }
 
-export function seatsOf(db: Db, userId: string): Promise<Seat[]> {
-  return db.selectFrom('memberships').select(['orgId', 'role']).where('userId', '=', userId).orderBy('orgId').execute();
-}
+export const seatsOf: (db: Db, userId: string) => Promise<Seat[]> = precompiled((db, userId: string) =>
+  db.selectFrom('memberships').select(['orgId', 'role']).where('userId', '=', userId).orderBy('orgId'),
+);
 
 /** Someone who is already a member keeps their role. */
 export async function insertMember(db: Db, user: UserRow, { orgId, role }: Seat, createdAt: number): Promise<void> {

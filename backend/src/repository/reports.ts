@@ -1,5 +1,6 @@
 import { foldForSearch } from '@campus/domain/rules/text';
 import type { Db, ReportChangeRow, ReportRow } from '../database/tables';
+import { sharedCommit } from './sharedCommit';
 
 export type ReportFields = Omit<ReportRow, 'queueRank' | 'search'>;
 export type NamedReport = ReportFields & { categoryName: string; reporterName: string | null };
@@ -47,14 +48,14 @@ export function waitingReportsOf(db: Db, reporterId: string): Promise<{ id: stri
 }
 
 /** False if this reporter has already used the `clientId`. */
-export async function insertReport(db: Db, report: ReportFields): Promise<boolean> {
-  const result = await db
+export const insertReport = sharedCommit((db, reports: ReportFields[]) =>
+  db
     .insertInto('reports')
-    .values({ ...report, ...derived(report) })
+    .values(reports.map((report) => ({ ...report, ...derived(report) })))
     .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirst();
-  return result.numInsertedOrUpdatedRows === 1n;
-}
+    .returning('id')
+    .execute(),
+);
 
 /** The report must be locked. Returns it as changed. */
 export async function saveReport(tx: Db, report: NamedReport, change: Partial<ReportFields>): Promise<NamedReport> {
