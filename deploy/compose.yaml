@@ -5,6 +5,9 @@ x-service: &service
   # Every connected phone holds a socket.
   ulimits:
     nofile: 131072
+  # Room for a whole campus to connect at once.
+  sysctls:
+    net.core.somaxconn: 65535
 
 services:
   nginx:

@@ -10,6 +10,7 @@ import { systemClock, type Clock } from './gateways/clock';
 import { createMailer } from './gateways/mailer';
 import { openPhotoFiles } from './gateways/photoFiles';
 import { createThrottle, noThrottle } from './gateways/throttle';
+import { createTurnstile, type Turnstile } from './gateways/turnstile';
 import { JOBS } from './jobs/jobs';
 import { startScheduler } from './jobs/scheduler';
 import { sendError } from './middleware/errors';
@@ -42,11 +43,16 @@ export interface RunningApp {
   stop(): Promise<void>;
 }
 
-/** With Node's default of 511, a campus that reconnects all at once spends minutes in TCP retries. */
-const LISTEN_BACKLOG = 4096;
+/** With Node's default of 511, a campus that reconnects all at once spends minutes in TCP retries. The system may cap it. */
+const LISTEN_BACKLOG = 65_535;
 const SHUTDOWN_GRACE_MS = 5 * SECOND;
 
-async function registerHttp(app: FastifyInstance, context: Context, webRoot: string | undefined): Promise<void> {
+async function registerHttp(
+  app: FastifyInstance,
+  context: Context,
+  turnstile: Turnstile,
+  webRoot: string | undefined,
+): Promise<void> {
   app.setErrorHandler(sendError);
   registerRequestLog(app, context.settings);
   registerValidation(app);
@@ -56,7 +62,7 @@ async function registerHttp(app: FastifyInstance, context: Context, webRoot: str
   await registerOpenApi(app);
   registerHealth(app, context);
   registerAppAssociation(app, context.settings);
-  registerApi(app, context);
+  registerApi(app, context, turnstile);
   await registerWebApp(app, webRoot);
 }
 
@@ -73,7 +79,8 @@ export async function startApp({ settings, ...options }: AppOptions): Promise<Ru
     requestTimeout: 5 * MINUTE,
     frameworkErrors: sendError,
   });
-  const sockets = createSockets(app.server, () => context);
+  const turnstile = createTurnstile(app.server);
+  const sockets = createSockets(app.server, turnstile, () => context);
   const sender =
     settings.MAIL_FROM ?? `Campus Safety <no-reply@${new URL(settings.PUBLIC_URL ?? 'http://localhost').hostname}>`;
   let port = settings.PORT;
@@ -106,7 +113,7 @@ export async function startApp({ settings, ...options }: AppOptions): Promise<Ru
     sockets.dropClients();
     done();
   });
-  await registerHttp(app, context, options.webRoot);
+  await registerHttp(app, context, turnstile, options.webRoot);
   await sockets.open();
   try {
     await app.listen({ port, host: settings.HOST, backlog: LISTEN_BACKLOG });

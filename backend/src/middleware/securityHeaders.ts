@@ -1,3 +1,4 @@
+import type { OutgoingHttpHeaders } from 'node:http';
 import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
 import type { Settings } from '../config/settings';
@@ -9,6 +10,7 @@ export async function registerSecurityHeaders(
   const secure = PUBLIC_URL?.startsWith('https:') ?? false;
   const tileHost = MAP_TILE_URL?.split('/', 3).join('/').replace('{s}', '*');
   await app.register(helmet, {
+    global: false,
     strictTransportSecurity: secure && { includeSubDomains: false },
     // Tile servers may ask which site is calling. They never learn the path.
     referrerPolicy: { policy: 'strict-origin-when-cross-origin' },
@@ -29,5 +31,15 @@ export async function registerSecurityHeaders(
         ...(secure && { upgradeInsecureRequests: [] }),
       },
     },
+  });
+  // The plugin would work the same headers out anew for every request.
+  let headers: OutgoingHttpHeaders | undefined;
+  app.addHook('onRequest', (_request, reply, done) => {
+    if (!headers) {
+      reply.helmet();
+      headers = reply.raw.getHeaders();
+    }
+    reply.headers(headers);
+    done();
   });
 }

@@ -2,6 +2,7 @@ import type { Role } from '@campus/domain/rules/access';
 import type { Page } from '@campus/domain/schemas/common';
 import type { Db, OrgRow } from '../database/tables';
 import { fetchPage, NUMBER_THEN_ID, type Order, type PageRequest } from './paging';
+import { precompiled } from './precompiled';
 
 export type MemberOrg = OrgRow & { role: Role };
 
@@ -16,8 +17,12 @@ function orgsOf(db: Db, userId: string) {
     .where('memberships.userId', '=', userId);
 }
 
-export function findMemberOrg(db: Db, userId: string, orgId: string): Promise<MemberOrg | undefined> {
-  return orgsOf(db, userId).where('memberships.orgId', '=', orgId).executeTakeFirst();
+const memberOrgs = precompiled((db, userId: string, orgId: string) =>
+  orgsOf(db, userId).where('memberships.orgId', '=', orgId),
+);
+
+export async function findMemberOrg(db: Db, userId: string, orgId: string): Promise<MemberOrg | undefined> {
+  return (await memberOrgs(db, userId, orgId))[0];
 }
 
 export function pageMemberOrgs(db: Db, userId: string, page: PageRequest): Promise<Page<MemberOrg>> {

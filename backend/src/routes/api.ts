@@ -2,6 +2,7 @@ import { errorBodySchema } from '@campus/domain/contract/errors';
 import { API_PREFIX, type Route } from '@campus/domain/contract/route';
 import { ROUTES, type RouteName } from '@campus/domain/contract/routes';
 import type { FastifyInstance, FastifySchema } from 'fastify';
+import type { Turnstile } from '../gateways/turnstile';
 import { readUpload } from '../middleware/uploads';
 import type { Caller, Context } from '../services/context';
 import { authenticate } from '../services/sessions';
@@ -26,6 +27,16 @@ const HANDLERS: Handlers = {
   ...escortHandlers,
 };
 
+/** What every phone asks for when it reconnects. No write, and nothing that shows staff an alarm, belongs here. */
+const CATCH_UP = new Set<RouteName>([
+  'listMyAlerts',
+  'countReports',
+  'listMyEscorts',
+  'listOrgs',
+  'listCategories',
+  'getConfig',
+]);
+
 function schemaOf(name: RouteName, route: Route): FastifySchema {
   return {
     operationId: name,
@@ -38,7 +49,7 @@ function schemaOf(name: RouteName, route: Route): FastifySchema {
   };
 }
 
-export function registerApi(app: FastifyInstance, context: Context): void {
+export function registerApi(app: FastifyInstance, context: Context, turnstile: Turnstile): void {
   app.decorateRequest('caller');
   for (const [name, route] of Object.entries(ROUTES) as [RouteName, Route][]) {
     // `Handlers` ties each handler to the schemas that have checked its request by the time that it runs.
@@ -50,6 +61,7 @@ export function registerApi(app: FastifyInstance, context: Context): void {
       // Before the body is read, so that a stranger cannot make the server buffer anything.
       async onRequest(request, reply) {
         reply.header('cache-control', 'no-store');
+        if (CATCH_UP.has(name)) await turnstile('catchUp');
         if (route.open) return;
         request.caller = await authenticate(context, /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1]);
       },

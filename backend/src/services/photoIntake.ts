@@ -28,14 +28,24 @@ export async function preparePhoto(
   const quality = LIMITS.photoQualityPct;
   try {
     // Some phones write JPEGs that draw a warning and are whole.
-    const { data: full, info } = await sharp(bytes, { failOn: 'error', limitInputPixels: LIMITS.photoPixels })
-      .autoOrient()
-      .resize(within(LIMITS.photoLongEdgePx))
-      .flatten({ background: 'white' })
-      .jpeg({ quality })
-      .toBuffer({ resolveWithObject: true });
-    const thumb = await sharp(full).resize(within(LIMITS.thumbnailLongEdgePx)).jpeg({ quality }).toBuffer();
-    return { full, thumb, width: info.width, height: info.height };
+    const open = (image: Buffer) => sharp(image, { failOn: 'error', limitInputPixels: LIMITS.photoPixels });
+    const shrink = (image: Buffer, px: number) =>
+      open(image)
+        .autoOrient()
+        .resize(within(px))
+        .flatten({ background: 'white' })
+        .jpeg({ quality })
+        .toBuffer({ resolveWithObject: true });
+    const { width, height } = await open(bytes).metadata();
+    const shrinking = shrink(bytes, LIMITS.photoLongEdgePx);
+    // What the app sends is small, so both sizes are made at once. A large photo is decoded only once.
+    const isSmall = Math.max(width, height) <= LIMITS.photoLongEdgePx;
+    const thumbSource = isSmall ? bytes : (await shrinking).data;
+    const [{ data: full, info }, thumb] = await Promise.all([
+      shrinking,
+      shrink(thumbSource, LIMITS.thumbnailLongEdgePx),
+    ]);
+    return { full, thumb: thumb.data, width: info.width, height: info.height };
   } catch (error) {
     if ((error as Error).message.includes('pixel limit')) {
       throw new Refusal('too_large', `That photo has more than ${LIMITS.photoPixels / 1e6} megapixels.`);

@@ -4,6 +4,7 @@ import type { ServerEvents } from '@campus/domain/contract/events';
 import { desksOf } from '@campus/domain/rules/access';
 import { LIMITS } from '@campus/domain/rules/limits';
 import { Server, type Socket } from 'socket.io';
+import type { Turnstile } from '../gateways/turnstile';
 import { seatsOf } from '../repository/members';
 import { rooms, type Context, type Realtime } from '../services/context';
 import { authenticate, resumeSession } from '../services/sessions';
@@ -39,10 +40,15 @@ async function roomsOf({ db }: Context, userId: string): Promise<string[]> {
 }
 
 /** The context comes late because it holds these sockets. */
-export function createSockets(httpServer: HttpServer, getContext: () => Context): Sockets {
+export function createSockets(httpServer: HttpServer, turnstile: Turnstile, getContext: () => Context): Sockets {
   const io = new Server<NoEvents, ServerEvents, BetweenServers, Identity>({
     serveClient: false,
     maxHttpBufferSize: LIMITS.socketPayloadBytes,
+    allowRequest({ socket }, allow) {
+      // Until the upgrade nothing else listens, and a phone that hangs up would end the process.
+      if (socket.listenerCount('error') === 0) socket.on('error', () => undefined);
+      void turnstile('socket').then(() => allow(null, true));
+    },
   });
   let unlink: (() => Promise<void>) | undefined;
   let accessChanges = 0;

@@ -23,6 +23,10 @@ export const LIMITS = {
   photoBytes: 20 * 1024 * 1024,
   photoPixels: 64_000_000,
   importBytes: 20 * 1024 * 1024,
+  /** Cells of a CSV file, or values of a GeoJSON file. */
+  importValues: 5_000_000,
+  /** Lists and objects of a GeoJSON file, where each corner of an outline is one. */
+  importLists: 1_000_000,
   placesPerOrg: 20_000,
   pointsPerRequest: 200,
   categoriesPerOrg: 200,

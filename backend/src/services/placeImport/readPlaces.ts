@@ -14,6 +14,17 @@ interface ImportedPlace extends LatLon {
 
 const UNNAMED_LISTED = 5;
 
+/** A parsed value takes many times the memory of its text, so they are counted before any is made. */
+function refuseIfTooDense(bytes: Buffer): void {
+  const counts = new Uint32Array(256);
+  for (let at = 0; at < bytes.length; at++) counts[bytes[at]!]!++;
+  const countOf = (marks: string): number => Buffer.from(marks).reduce((sum, mark) => sum + counts[mark]!, 0);
+  const values = Math.max(...Array.from(',;|\t\r\n', (separator) => countOf(separator)));
+  if (values > LIMITS.importValues || countOf('[{') > LIMITS.importLists) {
+    throw new Refusal('too_large', 'The file holds too many values. Remove unused columns, or simplify its outlines.');
+  }
+}
+
 function decode(bytes: Buffer): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
@@ -80,6 +91,7 @@ export function readPlaces(bytes: Buffer): { places: ImportedPlace[]; notes: str
   if (bytes.length > LIMITS.importBytes) {
     throw new Refusal('too_large', `A file of places can be at most ${LIMITS.importBytes / 1024 / 1024} MB.`);
   }
+  refuseIfTooDense(bytes);
   const text = decode(bytes);
   if (!text.trim()) throw badFile('The file is empty.');
   const { entries, unnamed, notes } = /^\s*(\{|\[\s*[{\]])/.test(text) ? readGeoJson(text) : readCsv(text);
