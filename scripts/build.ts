@@ -28,8 +28,9 @@ function filesUnder(path: string): string[] {
 
 async function buildServer(): Promise<void> {
   await build({
-    entryPoints: ['backend/src/cli.ts'],
-    outfile: 'dist/cli.mjs',
+    entryPoints: { cli: 'backend/src/cli.ts', importWorker: 'backend/src/services/placeImport/importWorker.ts' },
+    outdir: 'dist',
+    outExtension: { '.js': '.mjs' },
     bundle: true,
     platform: 'node',
     format: 'esm',

@@ -20,6 +20,8 @@ try {
   assert.equal((await desk.waitFor('report:new')).reportId, report.id);
   const photo = await campus.dispatcher.request('getPhoto', { params: { fileRef: report.photos[0].fileRef } });
   assert.equal(photo.headers.get('content-type'), 'image/jpeg');
+  const file = 'name,lat,lon\nGym,49.2683,-123.2492';
+  assert.equal((await campus.admin.call('importPlaces', { params: campus.params, file })).added, 1);
   assert.equal(await program.stop(), 0);
 } finally {
   await cleanUp();

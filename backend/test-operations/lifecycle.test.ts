@@ -30,6 +30,12 @@ test.each([
   ['TRUST_PROXY', 'perhaps'],
 ])('a wrong %s stops the start with one line that names it', (name, value) => expectRefusal({ [name]: value }, name));
 
+test('the map settings reach the app', async () => {
+  const env = { MAP_TILE_URL: 'https://tiles.example.edu/{z}/{x}/{y}.png', MAP_TILE_CREDIT: '© Campus Planning' };
+  const config = await (await startProgram({ env })).signedOut.call('getConfig');
+  expect(config).toMatchObject({ mapTileUrl: env.MAP_TILE_URL, mapTileCredit: env.MAP_TILE_CREDIT });
+});
+
 test('a taken port, an unusable folder and an absent database each stop the start with one line', async () => {
   await expectRefusal({ PORT: new URL((await startProgram()).url).port }, 'PORT');
   const DATA_DIR = tempFolder();

@@ -108,6 +108,12 @@ test.each([
   expect([400, 413]).toContain(status);
 });
 
+test('an import within the limits is read under the same cap', async () => {
+  const rows = Array.from({ length: LIMITS.placesPerOrg }, (_, row) => `Hall ${row},49.261,-123.253`);
+  const input = { params, query: { dryRun: true }, file: ['name,lat,lon', ...rows].join('\n') };
+  expect((await campus.admin.call('importPlaces', input)).added).toBe(LIMITS.placesPerOrg);
+});
+
 test('a socket that sends too much is dropped', async () => {
   const { socket } = await campus.reporter.connect();
   let reason;

@@ -41,6 +41,7 @@ const environment = z.object({
       'must look like https://tiles.example.edu/{z}/{x}/{y}.png',
     )
     .optional(),
+  MAP_TILE_CREDIT: z.string().optional(),
   TRUST_PROXY: z
     .union([z.stringbool(), list.pipe(z.array(ipRange))], 'must be on, off, or the addresses of your proxies')
     .default(false),

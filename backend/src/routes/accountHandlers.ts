@@ -8,6 +8,7 @@ import type { Handlers } from './handler';
 export const accountHandlers = {
   getConfig: ({ settings, mailer }) => ({
     mapTileUrl: settings.MAP_TILE_URL ?? null,
+    mapTileCredit: settings.MAP_TILE_CREDIT ?? null,
     mailEnabled: mailer !== undefined,
   }),
   requestCode: (context, { body, ip }) => codes.requestCode(context, body.email, ip),

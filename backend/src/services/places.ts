@@ -1,5 +1,4 @@
 import { Refusal } from '@campus/domain/contract/errors';
-import type { Outline } from '@campus/domain/rules/geo';
 import { LIMITS } from '@campus/domain/rules/limits';
 import type { Page } from '@campus/domain/schemas/common';
 import type { ImportResult, Place } from '@campus/domain/schemas/place';
@@ -11,7 +10,7 @@ import { changeOrg, enterOrg, found } from './access';
 import { placeView } from './addresses';
 import type { Caller, Context, ReadUpload } from './context';
 import { announceOrgChange } from './orgs';
-import { readPlaces } from './placeImport/readPlaces';
+import { readPlacesAside } from './placeImport/readPlacesAside';
 
 type Spot = Pick<Place, 'name' | 'lat' | 'lon'>;
 
@@ -21,7 +20,7 @@ const alreadyThere = (): Refusal =>
   new Refusal('conflict', 'There is already a place with that name at that position.');
 
 /** Rows for those of the spots that the organization does not have yet. */
-async function missingRows(db: Db, orgId: string, spots: (Spot & { outline?: Outline | null })[]): Promise<PlaceRow[]> {
+async function missingRows(db: Db, orgId: string, spots: (Spot & { outline?: string | null })[]): Promise<PlaceRow[]> {
   const present = await store.placePoints(db, orgId);
   const known = new Set(present.map(identity));
   const first = present.reduce((last, { position }) => Math.max(last, position), 0) + 1;
@@ -33,7 +32,7 @@ async function missingRows(db: Db, orgId: string, spots: (Spot & { outline?: Out
       ...spot,
       id: newId(),
       orgId,
-      outline: outline ? JSON.stringify(outline) : null,
+      outline: outline ?? null,
       position: first + rows.length,
     });
   }
@@ -88,7 +87,7 @@ export async function importPlaces(
 ): Promise<ImportResult> {
   await enterOrg(context.db, caller, orgId, 'admin');
   await context.throttle.spend('imports', caller.id);
-  const { places, notes } = readPlaces(await readUpload(LIMITS.importBytes));
+  const { places, notes } = await readPlacesAside(await readUpload(LIMITS.importBytes));
   let rows = await missingRows(context.db, orgId, places);
   if (!dryRun && rows.length > 0) {
     await changePlaces(context, caller, orgId, async (tx) => {

@@ -17,8 +17,6 @@ interface ProgramOptions {
   command?: string[];
 }
 
-export type Program = Awaited<ReturnType<typeof startProgram>>;
-
 export const BUILT_PROGRAM = [process.execPath, fileURLToPath(new URL('../../../dist/cli.mjs', import.meta.url))];
 
 /** None of the developer's own settings reaches the program. */

@@ -37,4 +37,8 @@ const webAuthnJson = z.record(z.string(), z.unknown());
 export const passkeyChallengeSchema = z.object({ challengeId: idSchema, options: webAuthnJson });
 export const passkeyAnswer = z.object({ challengeId: idSchema, credential: webAuthnJson });
 
-export const serverConfigSchema = z.object({ mapTileUrl: z.string().nullable(), mailEnabled: z.boolean() });
+export const serverConfigSchema = z.object({
+  mapTileUrl: z.string().nullable(),
+  mapTileCredit: z.string().nullable(),
+  mailEnabled: z.boolean(),
+});
