@@ -263,3 +263,13 @@ test('the form has 48 px targets, and keeps Send in reach over a keyboard and at
   await sendButton(page).click();
   await expect.poll(() => queueOf(campus)).toMatchObject([{ text: 'Help\nSomeone is trying doors' }]);
 });
+
+test('a reply that came while the app was closed is shown on Home until it is read', async ({ campus, open }) => {
+  const { id } = await campus.sendReport();
+  await campus.dispatcher.call('postMessage', { params: { id }, body: { text: 'Officer en route' } });
+  const page = await open(campus.reporter);
+  await page.getByRole('button', { name: 'Read', exact: true }).click();
+  await expect(page.getByRole('log')).toContainText('Officer en route');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByText('Staff have answered')).toHaveCount(0);
+});

@@ -3,6 +3,7 @@ import { HOUR, SECOND } from '@campus/domain/rules/time';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { CallButtons } from '@/components/common/CallButtons';
+import { Callout } from '@/components/common/Callout';
 import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
 import { ActionCard } from '@/components/home/ActionCard';
@@ -16,13 +17,25 @@ import { countOf } from '@/utils/format';
 import { HomeAlertBanner } from '../alerts/HomeAlertBanner';
 import { HomeEscortCard } from '../escort/HomeEscortCard';
 
-function WaitingAdvice({ unsent }: { unsent: QueuedReport[] }): ReactElement | null {
+/** The one thing about the user's open reports that most needs them. */
+function ReportNews({ unsent }: { unsent: QueuedReport[] }): ReactElement | null {
+  const navigation = useNavigation();
   const org = useOrg();
   const now = useNow(SECOND);
-  const recent = useMyReports().data?.filter(({ createdAt }) => now - Date.parse(createdAt) < HOUR);
+  const reports = useMyReports().data ?? [];
   if (unsent.some((item) => !item.delivered && isUndeliveredTooLong(item, now)))
     return <CallAdvice why="undelivered" org={org} />;
-  return recent?.some((report) => isUnseenTooLong(report, now)) ? <CallAdvice why="unseen" org={org} /> : null;
+
+  // A reply that came while the app was closed raised no notification.
+  const answered = reports.find(({ unreadByReporter }) => unreadByReporter);
+  if (answered) {
+    const onPress = (): void => navigation.navigate('ReportThread', { id: answered.id });
+    return (
+      <Callout icon="mark-chat-unread" text="Staff have answered your report." action={{ label: 'Read', onPress }} />
+    );
+  }
+  const unseen = reports.some((report) => now - Date.parse(report.createdAt) < HOUR && isUnseenTooLong(report, now));
+  return unseen ? <CallAdvice why="unseen" org={org} /> : null;
 }
 
 export function HomeScreen(): ReactElement {
@@ -35,7 +48,7 @@ export function HomeScreen(): ReactElement {
     <Screen title="Campus Safety" subtitle={org.name}>
       <HomeEscortCard />
       <HomeAlertBanner />
-      {(Boolean(open) || unsent.length > 0) && <WaitingAdvice unsent={unsent} />}
+      {(Boolean(open) || unsent.length > 0) && <ReportNews unsent={unsent} />}
       <ActionCard
         main
         icon="report"
