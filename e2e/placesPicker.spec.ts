@@ -113,7 +113,10 @@ test('the operator’s tiles are drawn under the campus', async ({ browser }) =>
   const tiles = createServer((_, response) => response.setHeader('content-type', 'image/png').end(tile));
   await new Promise<void>((resolve) => tiles.listen(0, '127.0.0.1', resolve));
   const MAP_TILE_URL = `http://127.0.0.1:${(tiles.address() as AddressInfo).port}/{z}/{x}/{y}.png`;
-  const server = await startTestServer({ webRoot: WEB_ROOT, env: { MAP_TILE_URL } });
+  const server = await startTestServer({
+    webRoot: WEB_ROOT,
+    env: { MAP_TILE_URL, MAP_TILE_CREDIT: '© <b>Mappers</b>' },
+  });
   const page = await newDevice(browser, server.url);
   try {
     const campus = await createCampus(server);
@@ -121,6 +124,7 @@ test('the operator’s tiles are drawn under the campus', async ({ browser }) =>
     await rememberSession(page, campus.admin);
     await page.goto('/admin/places');
     await expect(page.locator('.leaflet-tile-loaded').first()).toBeVisible();
+    await expect(page.getByText('© <b>Mappers</b>')).toBeVisible();
     await expect(placeLabel(page, 'Marsh Library')).toBeVisible();
   } finally {
     await page.context().close();

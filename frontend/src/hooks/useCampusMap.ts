@@ -6,6 +6,6 @@ import { useServerConfig } from './useServerConfig';
 /** What a map of the current organization draws. It has no places until this device's copy has been read. */
 export function useCampusMap(): Campus {
   const { places } = usePlaces();
-  const tileUrl = useServerConfig()?.mapTileUrl ?? null;
-  return useMemo(() => ({ places, tileUrl }), [places, tileUrl]);
+  const { mapTileUrl: tileUrl = null, mapTileCredit: tileCredit } = useServerConfig() ?? {};
+  return useMemo(() => ({ places, tileUrl, tileCredit }), [places, tileUrl, tileCredit]);
 }

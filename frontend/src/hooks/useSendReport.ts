@@ -35,6 +35,8 @@ export function useSendReport(): UseMutationResult<string, Error, Form> {
         Promise.reject(new Error('Not sent: this device could not save the report. Free some space, or call.')),
       );
       if (wantsFix) inBackground(followWithLateFix(outbox, clientId));
+      // Lets the request leave before the thread is drawn.
+      await new Promise((resolve) => setTimeout(resolve));
       return clientId;
     },
   });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { space, type Tone } from '@/theme';
+import { space, TOUCH_TARGET, useIsDeskSize, type Tone } from '@/theme';
 import { IconButton } from './Button';
 import { Card } from './Card';
 import { ListRow } from './ListRow';
@@ -16,8 +16,10 @@ interface Props {
 }
 
 export function Toast({ title, body, tone, onOpen, onDismiss }: Props): ReactElement {
+  // On a phone it stands below the header, whose buttons must stay in reach.
+  const top = useSafeAreaInsets().top + (useIsDeskSize() ? 0 : TOUCH_TARGET);
   return (
-    <Animated.View entering={FadeIn} role="status" style={[styles.place, { top: useSafeAreaInsets().top }]}>
+    <Animated.View entering={FadeIn} role="status" style={[styles.place, { top }]}>
       <Card raised tone={tone} style={styles.card}>
         <View style={styles.words}>
           <ListRow

@@ -4,6 +4,8 @@ import type { Place } from '@campus/domain/schemas/place';
 export interface Campus {
   places: Place[];
   tileUrl: string | null;
+  /** Whom the tiles' licence requires to be named. */
+  tileCredit?: string | null;
 }
 
 export interface MapMarker extends LatLon {

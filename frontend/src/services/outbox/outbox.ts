@@ -41,6 +41,9 @@ export interface Outbox {
   stop: () => void;
 }
 
+/** Gives the item as it stands on disk when its turn comes. */
+type Start = () => Promise<QueuedReport | null>;
+
 /** One account's queue. The disk is the truth: other tabs and background tasks work on it too. */
 export function createOutbox(setup: OutboxSetup): Outbox {
   const { exclusive, now } = setup;
@@ -50,6 +53,7 @@ export function createOutbox(setup: OutboxSetup): Outbox {
   const deliveredAs: Outbox['deliveredAs'] = createWatched({});
   const confirmed = createSignal<ReportDetail>();
   const timers = new Map<string, Unsubscribe>();
+  const added = new Map<string, Promise<void>>();
   let stopped = false;
 
   const inTurn = <Result>(work: () => Promise<Result>): Promise<Result> => exclusive(`outbox/${setup.userId}`, work);
@@ -86,8 +90,8 @@ export function createOutbox(setup: OutboxSetup): Outbox {
       );
   }
 
-  async function takeDueSteps(clientId: string, prepare: Outcome['change']): Promise<number> {
-    let item = await write(clientId, (current) => current && prepare(current));
+  async function takeDueSteps(clientId: string, start: Start): Promise<number> {
+    let item = await start();
     for (let step; item && !stopped && (step = nextStep(item, now()));) {
       const name = step.kind === 'upload' ? step.photo.name : undefined;
       const report = (fraction?: number): void => void (name && progress.set({ ...progress.get(), [name]: fraction }));
@@ -101,10 +105,10 @@ export function createOutbox(setup: OutboxSetup): Outbox {
   }
 
   /** Each report has its own line, so that a slow or refused one holds back no other. */
-  function advance(clientId: string, prepare: Outcome['change'] = (item) => item): Promise<void> {
+  function advance(clientId: string, start: Start = () => write(clientId, (item) => item)): Promise<void> {
     return exclusive(`sending/${clientId}`, async () => {
       // Only storage can fail here. The item is then still on disk, as it was.
-      wakeIn(clientId, await takeDueSteps(clientId, prepare).catch(() => retryDelayMs(2)));
+      wakeIn(clientId, await takeDueSteps(clientId, start).catch(() => retryDelayMs(2)));
     });
   }
 
@@ -114,12 +118,22 @@ export function createOutbox(setup: OutboxSetup): Outbox {
     deliveredAs,
     onConfirmed: confirmed.listen,
 
-    add: async (report) => {
-      await write(
-        report.clientId,
-        (existing) => existing ?? (deliveredAs.get()[report.clientId] ? null : queued(report, now())),
-      );
-      inBackground(advance(report.clientId));
+    add: (report) => {
+      const { clientId } = report;
+      // Stored within its sending turn, so that the request follows with no second trip to the disk.
+      const adding =
+        added.get(clientId) ??
+        new Promise<void>((resolve, reject) => {
+          const store: Start = () => {
+            const storing = write(clientId, (existing) => existing ?? queued(report, now()));
+            storing.then(() => resolve(), reject);
+            return storing;
+          };
+          advance(clientId, store).catch(reject);
+        });
+      added.set(clientId, adding);
+      adding.catch(() => added.delete(clientId));
+      return adding;
     },
 
     change: async (clientId, change) => {
@@ -134,7 +148,11 @@ export function createOutbox(setup: OutboxSetup): Outbox {
 
     sendNow: async () => {
       await reload();
-      await Promise.all((items.get() ?? []).map(({ clientId }) => advance(clientId, dueNow)));
+      await Promise.all(
+        (items.get() ?? []).map(({ clientId }) =>
+          advance(clientId, () => write(clientId, (item) => item && dueNow(item))),
+        ),
+      );
     },
 
     stop: () => {

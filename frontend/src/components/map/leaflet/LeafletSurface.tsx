@@ -1,6 +1,8 @@
 import type { Place } from '@campus/domain/schemas/place';
 import { type ComponentType, type ReactElement, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { space, themedStyles } from '@/theme';
+import { AppText } from '../../common/AppText';
 import { captureView } from '../captureView';
 import type { SurfaceProps } from '../surface';
 import type { LeafletViewProps } from './LeafletView';
@@ -19,6 +21,7 @@ interface Props extends SurfaceProps {
 }
 
 export function LeafletSurface({ view: LeafletView, campus, scene, ref, ...events }: Props): ReactElement {
+  const styles = useStyles();
   const frame = useRef<View>(null);
   useImperativeHandle(ref, () => ({ snapshot: () => captureView(frame) }), []);
 
@@ -32,6 +35,23 @@ export function LeafletSurface({ view: LeafletView, campus, scene, ref, ...event
         loadPlaces={() => Promise.resolve(campus.places)}
         dom={{ style: { flex: 1 }, nestedScrollEnabled: scene.interactive }}
       />
+      {campus.tileUrl && campus.tileCredit && (
+        <AppText variant="tiny" style={styles.credit}>
+          {campus.tileCredit}
+        </AppText>
+      )}
     </View>
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  // Above Leaflet's own layers, which go up to 1,000.
+  credit: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    zIndex: 1001,
+    paddingHorizontal: space.md,
+    backgroundColor: colors.card,
+  },
+}));
