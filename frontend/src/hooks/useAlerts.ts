@@ -30,12 +30,10 @@ const NONE: Alert[] = [];
 /** Rewrites the cached lists, so that an alert to thousands of phones causes no requests. */
 function editLists(client: QueryClient, edit: (alerts: Alert[], isFirstPage: boolean) => Alert[]): void {
   // A reply that is on its way may be older than this change, and a failed request left a gap. Both start again.
-  const outrun = client
-    .getQueryCache()
-    .findAll({
-      queryKey: ALERTS_KEY,
-      predicate: ({ state }) => state.fetchStatus === 'fetching' || state.status === 'error',
-    });
+  const outrun = client.getQueryCache().findAll({
+    queryKey: ALERTS_KEY,
+    predicate: ({ state }) => state.fetchStatus === 'fetching' || state.status === 'error',
+  });
   for (const { queryKey } of outrun)
     void client.cancelQueries({ queryKey }).then(() => client.invalidateQueries({ queryKey }));
 
