@@ -60,6 +60,8 @@ export function apiClient(url: string, token?: string): Api {
     const headers: Record<string, string> = { connection: 'close', ...(token && { authorization: `Bearer ${token}` }) };
     let content: FormData | string | undefined;
     if (file !== undefined) {
+      // A server that refuses early and must then close would cut the upload off before its answer is read.
+      delete headers.connection;
       content = new FormData();
       content.set('file', new Blob([Buffer.from(file)]), 'upload');
     } else if (body !== undefined) {
