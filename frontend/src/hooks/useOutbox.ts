@@ -26,7 +26,6 @@ export function useUnsentReports(): QueuedReport[] {
 export function useOutboxSending(): void {
   const outbox = useOutbox();
   const queryClient = useQueryClient();
-  const waiting = useWatched(outbox.items)?.some((item) => !isOnServer(item));
 
   useEffect(() => {
     const sendIf = (promising: boolean): void => void (promising && inBackground(outbox.sendNow()));
@@ -40,7 +39,12 @@ export function useOutboxSending(): void {
     return () => stops.forEach((stop) => stop());
   }, [outbox, queryClient]);
 
+  // Listens without rendering: this hook stands above every screen.
   useEffect(() => {
-    if (waiting !== undefined) inBackground(setBackgroundSending(waiting));
-  }, [waiting]);
+    let registered: boolean | undefined;
+    return outbox.items.listen((items = []) => {
+      const waiting = items.some((item) => !isOnServer(item));
+      if (waiting !== registered) inBackground(setBackgroundSending((registered = waiting)));
+    });
+  }, [outbox]);
 }

@@ -1,6 +1,7 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
 import { restoreSession } from '../session/credentials';
+import { exclusive } from '../storage/exclusive';
 import { outboxOf } from './deviceOutbox';
 
 const TASK = 'send-queued-reports';
@@ -14,7 +15,9 @@ TaskManager.defineTask(TASK, async () => {
 
 /** The system decides when the task runs. It is registered only while something waits. */
 export function setBackgroundSending(needed: boolean): Promise<void> {
-  return needed
-    ? BackgroundTask.registerTaskAsync(TASK, { minimumInterval: SHORTEST_INTERVAL_MINUTES })
-    : BackgroundTask.unregisterTaskAsync(TASK);
+  return exclusive(TASK, () =>
+    needed
+      ? BackgroundTask.registerTaskAsync(TASK, { minimumInterval: SHORTEST_INTERVAL_MINUTES })
+      : BackgroundTask.unregisterTaskAsync(TASK),
+  );
 }
