@@ -56,7 +56,11 @@ export default defineConfig(
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
   forbid(['domain/src/**'], ['node:*', 'react*', '@campus/*'], 'The domain is pure.'),
-  forbid(['frontend/src/services/**'], ['/react', '/zustand'], 'Services must run with no UI mounted.'),
+  forbid(
+    ['frontend/src/services/**'],
+    ['/react', '/zustand', '!/zustand/vanilla'],
+    'Services must run with no UI mounted.',
+  ),
   forbid(['frontend/src/components/**'], ['@tanstack/*', '@/services/api/*', '@/store/*'], 'Components take props.'),
   {
     files: ['**/*.config.js', 'frontend/plugins/*', 'frontend/test/native/**'],

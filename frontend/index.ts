@@ -6,9 +6,11 @@ import '@/services/outbox/backgroundSending';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { Platform } from 'react-native';
+import { followSessions } from '@/services/session/lifecycle';
 import { inBackground } from '@/utils/inBackground';
 import { App } from './App';
 
+followSessions();
 inBackground(preventAutoHideAsync());
 registerRootComponent(App);
 

@@ -28,7 +28,7 @@ function filesUnder(path: string): string[] {
 
 async function buildServer(): Promise<void> {
   await build({
-    entryPoints: { cli: 'backend/src/cli.ts', importWorker: 'backend/src/services/placeImport/importWorker.ts' },
+    entryPoints: { cli: 'backend/src/cli.ts', importWorker: 'backend/src/services/places/import/importWorker.ts' },
     outdir: 'dist',
     outExtension: { '.js': '.mjs' },
     bundle: true,

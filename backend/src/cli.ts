@@ -8,7 +8,7 @@ import { startApp } from './app';
 import { readSettings, SETTING_NAMES, StartupError } from './config/settings';
 import { backup } from './operations/backup';
 import { restore } from './operations/restore';
-import { seedDemoCampus } from './services/demoCampus';
+import { seedDemoCampus } from './operations/demoCampus';
 
 const HELP = `Usage: campus-safety COMMAND
 

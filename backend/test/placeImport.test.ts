@@ -2,7 +2,7 @@ import { placeAt } from '@campus/domain/rules/geo';
 import { LIMITS } from '@campus/domain/rules/limits';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { readPlaces } from '../src/services/placeImport/readPlaces';
+import { readPlaces } from '../src/services/places/import/readPlaces';
 
 const read = (file) => readPlaces(Buffer.isBuffer(file) ? file : Buffer.from(file));
 const expectRefusal = (file, message, code = 'bad_import') =>

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { batteryPercent, batteryStanding, isBatteryLow } from '../src/rules/battery';
+import { batteryPercent, batteryBand, isBatteryLow } from '../src/rules/battery';
 import { addStretch, drainRate, NO_DRAIN } from '../src/rules/batteryDrain';
 import { forecastBattery } from '../src/rules/batteryForecast';
 import { HOUR, MINUTE } from '../src/rules/time';
@@ -12,7 +12,7 @@ const rate = fc.integer({ min: 1, max: 80 });
 const severity = ({ outlook }) => ['fine', 'willSlow', 'mayNotLast'].indexOf(outlook);
 
 test('levels: 15% is not low, 14% is, 5% is critical, and −1 is unknown', () => {
-  expect([15, 14, 6, 5, 0, -1, null].map(batteryStanding)).toEqual([
+  expect([15, 14, 6, 5, 0, -1, null].map(batteryBand)).toEqual([
     'ok',
     'low',
     'low',

@@ -6,7 +6,7 @@ import type { Db, UserRow } from '../database/tables';
 import { contains, fetchPage, mapPage, searchWords, TEXT_THEN_ID, type Order, type PageRequest } from './paging';
 import { precompiled } from './precompiled';
 
-export interface Seat {
+export interface Membership {
   orgId: string;
   role: Role;
 }
@@ -41,12 +41,17 @@ export async function pageMembers(db: Db, orgId: string, request: PageRequest & 
   return mapPage(page, ({ userId, role, displayName, email }) => ({ userId, orgId, role, displayName, email }));
 }
 
-export const seatsOf: (db: Db, userId: string) => Promise<Seat[]> = precompiled((db, userId: string) =>
+export const membershipsOf: (db: Db, userId: string) => Promise<Membership[]> = precompiled((db, userId: string) =>
   db.selectFrom('memberships').select(['orgId', 'role']).where('userId', '=', userId).orderBy('orgId'),
 );
 
 /** Someone who is already a member keeps their role. */
-export async function insertMember(db: Db, user: UserRow, { orgId, role }: Seat, createdAt: number): Promise<void> {
+export async function insertMember(
+  db: Db,
+  user: UserRow,
+  { orgId, role }: Membership,
+  createdAt: number,
+): Promise<void> {
   await db
     .insertInto('memberships')
     .values({ orgId, userId: user.id, role, createdAt, ...listing(role, user) })

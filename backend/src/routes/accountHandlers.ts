@@ -1,8 +1,8 @@
-import { deleteAccount } from '../services/accountDeletion';
-import * as passkeys from '../services/passkeys';
-import * as profile from '../services/profile';
-import * as sessions from '../services/sessions';
-import * as codes from '../services/signInCodes';
+import { deleteAccount } from '../services/account/accountDeletion';
+import * as passkeys from '../services/account/passkeys';
+import * as profile from '../services/account/profile';
+import * as sessions from '../services/account/sessions';
+import * as codes from '../services/account/signInCodes';
 import type { Handlers } from './handler';
 
 export const accountHandlers = {

@@ -1,4 +1,4 @@
-import * as alerts from '../services/alerts';
+import * as alerts from '../services/alerts/alerts';
 import type { Handlers } from './handler';
 
 export const alertHandlers = {

@@ -5,7 +5,7 @@ import type { FastifyInstance, FastifySchema } from 'fastify';
 import type { Turnstile } from '../gateways/turnstile';
 import { readUpload } from '../middleware/uploads';
 import type { Caller, Context } from '../services/context';
-import { authenticate } from '../services/sessions';
+import { authenticate } from '../services/account/sessions';
 import { accountHandlers } from './accountHandlers';
 import { alertHandlers } from './alertHandlers';
 import { escortHandlers } from './escortHandlers';

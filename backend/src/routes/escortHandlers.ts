@@ -1,5 +1,5 @@
-import * as desk from '../services/escortDesk';
-import * as walker from '../services/escortWalker';
+import * as desk from '../services/escorts/escortDesk';
+import * as walker from '../services/escorts/escortWalker';
 import type { Handlers } from './handler';
 
 export const escortHandlers = {

@@ -1,8 +1,8 @@
-import * as categories from '../services/categories';
-import * as desk from '../services/deskPresence';
-import * as members from '../services/members';
-import * as orgs from '../services/orgs';
-import * as places from '../services/places';
+import * as categories from '../services/organizations/categories';
+import * as desk from '../services/organizations/deskPresence';
+import * as members from '../services/organizations/members';
+import * as orgs from '../services/organizations/orgs';
+import * as places from '../services/places/places';
 import type { Handlers } from './handler';
 
 export const orgHandlers = {

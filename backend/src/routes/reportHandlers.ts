@@ -1,9 +1,9 @@
-import * as desk from '../services/deskActions';
-import * as messages from '../services/messages';
-import * as photos from '../services/photos';
-import * as reporter from '../services/reporterActions';
-import { createReport } from '../services/reportIntake';
-import * as reading from '../services/reportReading';
+import * as desk from '../services/reports/deskActions';
+import * as messages from '../services/reports/messages';
+import * as photos from '../services/reports/photos';
+import * as reporter from '../services/reports/reporterActions';
+import { createReport } from '../services/reports/reportIntake';
+import * as reading from '../services/reports/reportReading';
 import type { Handlers } from './handler';
 
 export const reportHandlers = {

@@ -2,7 +2,7 @@ import { eraseTrails } from '../repository/escorts';
 import { deleteExpiredRows } from '../repository/housekeeping';
 import { deleteExpiredSessions } from '../repository/sessions';
 import type { Context } from './context';
-import { sweepPhotos } from './photos';
+import { sweepPhotos } from './reports/photos';
 
 export async function cleanUp(context: Context): Promise<void> {
   const { db, clock, realtime } = context;

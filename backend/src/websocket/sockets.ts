@@ -5,9 +5,9 @@ import { desksOf } from '@campus/domain/rules/access';
 import { LIMITS } from '@campus/domain/rules/limits';
 import { Server, type Socket } from 'socket.io';
 import type { Turnstile } from '../gateways/turnstile';
-import { seatsOf } from '../repository/members';
+import { membershipsOf } from '../repository/members';
 import { rooms, type Context, type Realtime } from '../services/context';
-import { authenticate, resumeSession } from '../services/sessions';
+import { authenticate, resumeSession } from '../services/account/sessions';
 import { linkServers } from './postgresLink';
 
 interface BetweenServers {
@@ -32,10 +32,13 @@ export interface Sockets extends Realtime {
 }
 
 async function roomsOf({ db }: Context, userId: string): Promise<string[]> {
-  const seats = await seatsOf(db, userId);
+  const memberships = await membershipsOf(db, userId);
   return [
     rooms.user(userId),
-    ...seats.flatMap(({ orgId, role }) => [rooms.org(orgId), ...desksOf(role).map((desk) => rooms.desk(orgId, desk))]),
+    ...memberships.flatMap(({ orgId, role }) => [
+      rooms.org(orgId),
+      ...desksOf(role).map((desk) => rooms.desk(orgId, desk)),
+    ]),
   ];
 }
 

@@ -1,20 +1,20 @@
 export const LOW_BATTERY_BELOW_PCT = 15;
 export const CRITICAL_BATTERY_PCT = 5;
 
-export type BatteryStanding = 'unknown' | 'ok' | 'low' | 'critical';
+export type BatteryBand = 'unknown' | 'ok' | 'low' | 'critical';
 
 /** Phones give the level from 0 to 1, or −1 when they do not know it. */
 export function batteryPercent(level: number): number | null {
   return level >= 0 ? Math.round(Math.min(1, level) * 100) : null;
 }
 
-export function batteryStanding(pct: number | null | undefined): BatteryStanding {
+export function batteryBand(pct: number | null | undefined): BatteryBand {
   if (pct === null || pct === undefined || pct < 0) return 'unknown';
   if (pct <= CRITICAL_BATTERY_PCT) return 'critical';
   return pct < LOW_BATTERY_BELOW_PCT ? 'low' : 'ok';
 }
 
 export function isBatteryLow(pct: number | null | undefined): boolean {
-  const standing = batteryStanding(pct);
-  return standing === 'low' || standing === 'critical';
+  const band = batteryBand(pct);
+  return band === 'low' || band === 'critical';
 }

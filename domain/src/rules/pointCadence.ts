@@ -1,4 +1,4 @@
-import { batteryStanding, isBatteryLow } from './battery';
+import { batteryBand, isBatteryLow } from './battery';
 import { metresBetween, type LatLon } from './geo';
 import { SECOND } from './time';
 
@@ -34,7 +34,7 @@ export function nextCadence(cadence: Cadence, sample: Sample, alarmed: boolean):
   // Absolute, so that a clock set back does not silence the escort.
   const elapsed = Math.abs(sample.at - last.at) + SLACK_MS;
   const moving = elapsed < FAST_INTERVAL_MS ? cadence.moving : metresBetween(last, sample) >= MOVED_M;
-  const dying = batteryStanding(sample.batteryPct) === 'critical' && batteryStanding(last.batteryPct) !== 'critical';
+  const dying = batteryBand(sample.batteryPct) === 'critical' && batteryBand(last.batteryPct) !== 'critical';
   const due = dying || elapsed >= pointIntervalMs({ moving, batteryPct: sample.batteryPct, alarmed });
   return { last: due ? sample : last, moving };
 }

@@ -2,13 +2,13 @@ import { isStaff } from '@campus/domain/rules/access';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { OfflineStrip } from '@/components/common/OfflineStrip';
-import { useOrg } from '@/hooks/useOrgs';
-import { useWatched } from '@/hooks/useWatched';
+import { useOrg } from '@/hooks/organizations/useOrgs';
 import { connection, reconnectNow } from '@/services/websocket/realtime';
 
 export function ConnectionFrame({ children }: { children: ReactNode }): ReactElement {
-  const offline = useWatched(connection) === 'offline';
+  const offline = useStore(connection) === 'offline';
   const text = isStaff(useOrg().role)
     ? 'No connection. New reports and alarms cannot reach you.'
     : 'No connection. You can still write a report.';

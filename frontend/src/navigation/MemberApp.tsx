@@ -9,9 +9,9 @@ import {
 import { createStackNavigator } from '@react-navigation/stack';
 import { useState, type ReactElement } from 'react';
 import type { StackParams } from '@/config/screens';
-import { useCampusMap } from '@/hooks/useCampusMap';
-import { useCategories } from '@/hooks/useCategories';
-import { useOrg } from '@/hooks/useOrgs';
+import { useCampusMap } from '@/hooks/places/useCampusMap';
+import { useCategories } from '@/hooks/organizations/useCategories';
+import { useOrg } from '@/hooks/organizations/useOrgs';
 import { AlertsRuntime } from '@/screens/alerts/AlertsRuntime';
 import { JoinAnotherScreen } from '@/screens/auth/JoinScreen';
 import { CheckInScreen } from '@/screens/checkin/CheckInScreen';

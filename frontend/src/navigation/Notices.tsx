@@ -1,7 +1,7 @@
 import { SECOND } from '@campus/domain/rules/time';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Toast } from '@/components/common/Toast';
-import { useOrgs } from '@/hooks/useOrgs';
+import { useOrgs } from '@/hooks/organizations/useOrgs';
 import { api } from '@/services/api/api';
 import { onShortcut } from '@/services/device/shortcut';
 import { onNoticeWithdrawn, pushGateway } from '@/services/notifications/pushGateway';

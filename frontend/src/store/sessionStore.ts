@@ -16,11 +16,11 @@ export const useSessionStore = create<SessionState>(() => ({ account: undefined 
 async function follow(session: Session | null | undefined): Promise<void> {
   if (!session) return useSessionStore.setState({ account: session });
   const preferences = await readPreferences();
-  if (currentSession.get() === session) useSessionStore.setState({ account: { ...session, preferences } });
+  if (currentSession.getState() === session) useSessionStore.setState({ account: { ...session, preferences } });
 }
 
-currentSession.listen((session) => inBackground(follow(session)));
-inBackground(follow(currentSession.get()));
+currentSession.subscribe((session) => inBackground(follow(session)));
+inBackground(follow(currentSession.getState()));
 
 export function changePreferences(change: Partial<Preferences>): void {
   const { account } = useSessionStore.getState();

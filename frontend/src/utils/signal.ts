@@ -15,24 +15,3 @@ export function createSignal<Value = void>(): Signal<Value> {
     },
   };
 }
-
-/** A value that services own and screens watch through `useWatched`. */
-export interface Watched<Value> {
-  get: () => Value;
-  set: (value: Value) => void;
-  listen: Signal<Value>['listen'];
-}
-
-export function createWatched<Value>(initial: Value): Watched<Value> {
-  const changed = createSignal<Value>();
-  let current = initial;
-  return {
-    get: () => current,
-    set: (value) => {
-      if (Object.is(value, current)) return;
-      current = value;
-      changed.emit(value);
-    },
-    listen: changed.listen,
-  };
-}

@@ -27,7 +27,7 @@ const alert = (id, severity = 'warning') =>
 beforeEach(async () => {
   schedule.mockClear();
   await AsyncStorage.clear();
-  currentSession.set({ token: 'token', user: { id: 'riley' } } as never);
+  currentSession.setState({ token: 'token', user: { id: 'riley' } } as never);
 });
 
 test('an emergency, and only an emergency, is a high-priority notification', async () => {

@@ -98,6 +98,6 @@ test('from a cold start with no network and no GPS fix, the icon’s shortcut an
   fireEvent.press(await find('button', 'Send to security'));
 
   expect(await screen.findByText('Will send when online', {}, { timeout: 30_000 })).toBeTruthy();
-  expect(outboxOf('user').items.get()).toMatchObject([{ text: 'Someone is hurt', delivered: null }]);
+  expect(outboxOf('user').items.getState()).toMatchObject([{ text: 'Someone is hurt', delivered: null }]);
   expect(require('expo-background-task').registerTaskAsync).toHaveBeenCalled();
 }, 120_000);

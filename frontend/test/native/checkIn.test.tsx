@@ -7,8 +7,8 @@ import * as Linking from 'expo-linking';
 import * as MailComposer from 'expo-mail-composer';
 import * as SMS from 'expo-sms';
 import { Platform, Share } from 'react-native';
-import { AccountContext } from '@/hooks/useAccount';
-import { OrgContext } from '@/hooks/useOrgs';
+import { AccountContext } from '@/hooks/account/useAccount';
+import { OrgContext } from '@/hooks/organizations/useOrgs';
 import { CheckInScreen } from '@/screens/checkin/CheckInScreen';
 import { contactRecords } from '@/services/checkin/contacts';
 import { readHistory } from '@/services/checkin/history';
@@ -40,7 +40,7 @@ jest.mock('@/services/location/position', () => ({
     return () => undefined;
   },
 }));
-jest.mock('@/hooks/useCampusMap', () => ({ useCampusMap: () => null }));
+jest.mock('@/hooks/places/useCampusMap', () => ({ useCampusMap: () => null }));
 jest.mock('@/components/map/CampusMap', () => ({
   CampusMap: ({ ref }) => {
     require('react').useImperativeHandle(ref, () => ({ capture: async () => 'file:///tmp/shot.png' }));

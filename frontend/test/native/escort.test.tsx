@@ -4,8 +4,8 @@ import * as Linking from 'expo-linking';
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 import { TopLayer } from '@/components/escort/TopLayer';
-import { AccountContext } from '@/hooks/useAccount';
-import { OrgContext } from '@/hooks/useOrgs';
+import { AccountContext } from '@/hooks/account/useAccount';
+import { OrgContext } from '@/hooks/organizations/useOrgs';
 import { BatteryWarning } from '@/screens/escort/BatteryWarning';
 import { api } from '@/services/api/api';
 import { inForeground } from '@/services/device/foreground';
@@ -81,8 +81,8 @@ const started = () => waitFor(() => expect(Location.startLocationUpdatesAsync).t
 beforeEach(async () => {
   jest.clearAllMocks();
   api.mockResolvedValue(escort);
-  inForeground.set(true);
-  currentSession.set(account);
+  inForeground.setState(true);
+  currentSession.setState(account);
   await changeWalk(() => null);
 });
 

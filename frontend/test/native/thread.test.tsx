@@ -3,7 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { Image } from 'expo-image';
-import { OrgContext } from '@/hooks/useOrgs';
+import { OrgContext } from '@/hooks/organizations/useOrgs';
 import { Thread } from '@/screens/thread/Thread';
 import { api } from '@/services/api/api';
 import { NetworkFailure } from '@/services/api/failures';
@@ -12,9 +12,14 @@ import { inForeground } from '@/services/device/foreground';
 import { refresh } from '@/services/reports/reportCache';
 import { replyDrafts } from '@/services/reports/replies';
 import { currentSession } from '@/services/session/credentials';
+import { followSessions } from '@/services/session/lifecycle';
 
 jest.mock('@/services/api/api', () => ({ api: jest.fn() }));
 jest.mock('@/services/media/photoFiles', () => ({ photoFiles: () => ({ erase: async () => undefined }) }));
+jest.mock('expo-file-system', () => require('./support/memoryFileSystem'));
+jest.mock('expo-location', () => ({ hasStartedLocationUpdatesAsync: async () => false }));
+jest.mock('expo-task-manager', () => ({}));
+jest.mock('@/services/notifications/notifier', () => ({ notifier: { cancelAll: async () => {} } }));
 jest.mock('@/components/photos/CameraModal', () => ({ CameraModal: () => null }));
 jest.mock('@/components/map/CampusMap', () => ({ CampusMap: () => null }));
 jest.mock('@react-navigation/native', () => ({
@@ -48,8 +53,8 @@ let download;
 
 beforeEach(() => {
   client = createQueryClient();
-  currentSession.set({ token: 'secret', user: { id: 'dana' } });
-  inForeground.set(true);
+  currentSession.setState({ token: 'secret', user: { id: 'dana' } });
+  inForeground.setState(true);
   download = jest
     .spyOn(axios, 'get')
     .mockResolvedValue({ data: untypedBlob, headers: { 'content-type': 'image/jpeg' } });
@@ -96,14 +101,15 @@ test('a photo is fetched with the token, and shown from memory with no image cac
 });
 
 test('a report is marked seen only once the app is in the foreground', async () => {
-  inForeground.set(false);
+  inForeground.setState(false);
   await showThread();
   expect(callsTo('markReportSeen')).toEqual([]);
-  await act(async () => inForeground.set(true));
+  await act(async () => inForeground.setState(true));
   expect(callsTo('markReportSeen')[0][1].body).toEqual({ fromDesk: true });
 });
 
 test('an unanswered message keeps its text and its clientId, until sign-out', async () => {
+  const stopFollowing = followSessions();
   await showThread();
   fireEvent.changeText(screen.getByLabelText('Message'), 'Stay there');
   for (const tries of [1, 2]) {
@@ -114,12 +120,13 @@ test('an unanswered message keeps its text and its clientId, until sign-out', as
   const [first, second] = callsTo('postMessage').map(([, { body }]) => body);
   expect(second).toEqual(first);
   expect(first).toMatchObject({ text: 'Stay there', clientId: expect.any(String) });
-  act(() => currentSession.set(null));
-  expect(replyDrafts.get()).toEqual({});
+  act(() => currentSession.setState(null));
+  expect(replyDrafts.getState()).toEqual({});
+  stopFollowing();
 });
 
 test('a burst of events costs one fetch at once and one after it', async () => {
-  inForeground.set(false);
+  inForeground.setState(false);
   await showThread();
   await waitFor(() => expect(client.isFetching()).toBe(0));
   const before = callsTo('listMessages').length;

@@ -14,7 +14,7 @@ const presses = () => phone.requests.map(({ to }) => to).filter((to) => to === '
 
 async function start(expectedMinutes = 30) {
   await phone.app.startWalk(campus.org.id, { ...PLAN, expectedMinutes });
-  params = { id: phone.app.currentWalk.get().escort.id };
+  params = { id: phone.app.currentWalk.getState().escort.id };
 }
 
 /** Starts, pockets the phone, and lets the system replace the app with a process that has only the task. */
@@ -145,7 +145,7 @@ test('Help with no signal outlives the app, and arrives before a later "I’m sa
   phone.signal = false;
   await phone.walk(20);
   await phone.app.pressHelp();
-  expect(phone.app.currentWalk.get().pressFailed).toBe(true);
+  expect(phone.app.currentWalk.getState().pressFailed).toBe(true);
   await phone.app.pressSafe();
   const saidSafeAt = phone.lat();
   await phone.launch('background');

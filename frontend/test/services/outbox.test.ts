@@ -187,7 +187,7 @@ it('holds a hidden report when hiding is turned off, until its writer agrees to 
   await phone.settle();
   await phone.outbox.sendNow();
   expect(await onServer()).toEqual([]);
-  expect(phone.outbox.items.get()[0].refusal.code).toBe('anonymous_off');
+  expect(phone.outbox.items.getState()[0].refusal.code).toBe('anonymous_off');
 
   await phone.outbox.change(report.clientId, (item) => ({ ...item, ...UNTRIED, anonymous: false }));
   await phone.settle();

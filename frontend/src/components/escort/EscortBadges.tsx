@@ -1,4 +1,4 @@
-import { batteryStanding } from '@campus/domain/rules/battery';
+import { batteryBand } from '@campus/domain/rules/battery';
 import type { Escort } from '@campus/domain/schemas/escort';
 import type { ReactElement } from 'react';
 import { Badge } from '../common/Badge';
@@ -6,7 +6,7 @@ import { Row } from '../common/Layout';
 
 export function EscortBadges({ escort }: { escort: Escort }): ReactElement {
   const { status, alarm, signalLost, lastPoint, endedAt } = escort;
-  const battery = endedAt ? 'unknown' : batteryStanding(lastPoint?.batteryPct);
+  const battery = endedAt ? 'unknown' : batteryBand(lastPoint?.batteryPct);
   return (
     <Row wrap gap="xs">
       {status === 'active' && <Badge label="Active" tone="brand" />}

@@ -1,4 +1,4 @@
-import { batteryStanding } from '@campus/domain/rules/battery';
+import { batteryBand } from '@campus/domain/rules/battery';
 import { isApproximate, placeAt } from '@campus/domain/rules/geo';
 import type { Escort } from '@campus/domain/schemas/escort';
 import type { Place } from '@campus/domain/schemas/place';
@@ -34,7 +34,7 @@ export function EscortFacts({ escort, places, now }: Props): ReactElement {
       )}
       <ListRow
         icon="battery-std"
-        tone={BATTERY_TONES[batteryStanding(point?.batteryPct)]}
+        tone={BATTERY_TONES[batteryBand(point?.batteryPct)]}
         title={batteryForStaff(escort)}
       />
       <ListRow

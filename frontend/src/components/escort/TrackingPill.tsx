@@ -1,4 +1,4 @@
-import { batteryStanding } from '@campus/domain/rules/battery';
+import { batteryBand } from '@campus/domain/rules/battery';
 import { SECOND } from '@campus/domain/rules/time';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -15,8 +15,8 @@ interface Props {
 }
 
 export function TrackingPill({ inBackground, batteryPct, intervalMs }: Props): ReactElement {
-  const standing = batteryStanding(batteryPct);
-  const tone = standing === 'unknown' ? 'brand' : BATTERY_TONES[standing];
+  const band = batteryBand(batteryPct);
+  const tone = band === 'unknown' ? 'brand' : BATTERY_TONES[band];
   const { tint, solid } = useColors()[tone];
   const facts = [
     inBackground ? 'Background location on' : 'Location on',

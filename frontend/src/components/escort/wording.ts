@@ -1,10 +1,10 @@
-import { batteryStanding, type BatteryStanding } from '@campus/domain/rules/battery';
+import { batteryBand, type BatteryBand } from '@campus/domain/rules/battery';
 import { SECOND } from '@campus/domain/rules/time';
 import type { Escort } from '@campus/domain/schemas/escort';
 import type { Tone } from '@/theme';
 import { formatPoint } from '../map/formatPoint';
 
-export const BATTERY_TONES: Record<BatteryStanding, Tone> = {
+export const BATTERY_TONES: Record<BatteryBand, Tone> = {
   unknown: 'neutral',
   ok: 'brand',
   low: 'caution',
@@ -28,11 +28,9 @@ export function alarmReason({ alarm }: Escort): string {
 /** After a lost signal, the last level is how staff tell a flat battery from trouble. */
 export function batteryForStaff({ lastPoint, signalLost }: Escort): string {
   const pct = lastPoint?.batteryPct;
-  const standing = batteryStanding(pct);
-  if (standing === 'unknown') return 'Battery unknown';
+  const band = batteryBand(pct);
+  if (band === 'unknown') return 'Battery unknown';
   if (!signalLost) return `Battery ${pct}%`;
-  const reading = { ok: 'a flat battery is unlikely', low: 'it may be flat', critical: 'it is probably flat' }[
-    standing
-  ];
+  const reading = { ok: 'a flat battery is unlikely', low: 'it may be flat', critical: 'it is probably flat' }[band];
   return `Battery was ${pct}%, so ${reading}`;
 }

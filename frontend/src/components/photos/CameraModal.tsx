@@ -86,7 +86,7 @@ function Viewfinder({ remaining, onShot, onClose }: Props): ReactElement {
 function PermittedCamera(props: Props): ReactElement | null {
   const [permission, request, reread] = useCameraPermissions({ get: false, request: true });
   // The user may come back from the system's settings.
-  useEffect(() => inForeground.listen(() => inBackground(reread())), [reread]);
+  useEffect(() => inForeground.subscribe(() => inBackground(reread())), [reread]);
 
   if (!permission) return null;
   if (permission.granted) return <Viewfinder {...props} />;

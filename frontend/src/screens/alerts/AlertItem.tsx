@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { AlertCard } from '@/components/alerts/AlertCard';
 import { Button } from '@/components/common/Button';
 import { ConfirmSheet } from '@/components/common/Sheet';
-import { useEndAlert } from '@/hooks/useAlerts';
+import { useEndAlert } from '@/hooks/alerts/useAlerts';
 import { useAlertSource } from './useAlertSource';
 
 function EndNow({ alert }: { alert: Alert }): ReactElement {

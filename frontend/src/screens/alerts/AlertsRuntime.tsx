@@ -1,4 +1,4 @@
-import { useLiveAlerts } from '@/hooks/useAlerts';
+import { useLiveAlerts } from '@/hooks/alerts/useAlerts';
 
 export function AlertsRuntime(): null {
   useLiveAlerts();

@@ -4,7 +4,7 @@ import { Callout } from '@/components/common/Callout';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { EmptyState } from '@/components/common/States';
-import { useAlertClock, useAlertHistory, useRecentAlerts } from '@/hooks/useAlerts';
+import { useAlertClock, useAlertHistory, useRecentAlerts } from '@/hooks/alerts/useAlerts';
 import { countOf } from '@/utils/format';
 import { AlertItem } from './AlertItem';
 

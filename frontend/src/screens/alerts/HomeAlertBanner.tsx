@@ -2,7 +2,7 @@ import { bannerAlerts } from '@campus/domain/rules/alertLife';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { AlertBanner } from '@/components/alerts/AlertBanner';
-import { useAlertClock, useRecentAlerts } from '@/hooks/useAlerts';
+import { useAlertClock, useRecentAlerts } from '@/hooks/alerts/useAlerts';
 import { useAlertSource } from './useAlertSource';
 
 export function HomeAlertBanner(): ReactElement {

@@ -1,6 +1,6 @@
 import { isSecurityStaff } from '@campus/domain/rules/access';
 import type { Alert } from '@campus/domain/schemas/alert';
-import { useOrgs } from '@/hooks/useOrgs';
+import { useOrgs } from '@/hooks/organizations/useOrgs';
 
 /** An alert's organization is named only to someone who is in several. */
 export function useAlertSource(): (alert: Alert) => { orgName: string | undefined; canEnd: boolean } {

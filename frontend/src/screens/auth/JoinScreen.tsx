@@ -7,19 +7,20 @@ import { Card } from '@/components/common/Card';
 import { FormField } from '@/components/common/Field';
 import { Screen } from '@/components/common/Screen';
 import { Welcome } from '@/components/common/Welcome';
-import { useGoBack } from '@/hooks/useGoBack';
-import { useEnterOrg } from '@/hooks/useOrgs';
+import { useGoBack } from '@/hooks/device/useGoBack';
+import { useJoinOrCreateOrg } from '@/hooks/organizations/useOrgs';
 import { endSession } from '@/services/session/endSession';
 import { inBackground } from '@/utils/inBackground';
 
 function JoinOrCreate({ onDone }: { onDone?: () => void }): ReactElement {
   const [creating, setCreating] = useState(false);
-  const enter = useEnterOrg();
+  const joining = useJoinOrCreateOrg();
   const join = useForm({ resolver: zodResolver(joinRequest), defaultValues: { joinCode: '' } });
   const create = useForm({ resolver: zodResolver(newOrganization), defaultValues: { name: '' } });
-  const send = (body: Parameters<typeof enter.mutate>[0]): void => enter.mutate(body, { onSuccess: () => onDone?.() });
+  const send = (body: Parameters<typeof joining.mutate>[0]): void =>
+    joining.mutate(body, { onSuccess: () => onDone?.() });
   const submit = (): void => void (creating ? create.handleSubmit(send) : join.handleSubmit(send))();
-  const shared = { error: enter.error?.message, onSubmitEditing: submit };
+  const shared = { error: joining.error?.message, onSubmitEditing: submit };
 
   return (
     <Card raised>
@@ -45,12 +46,12 @@ function JoinOrCreate({ onDone }: { onDone?: () => void }): ReactElement {
           {...shared}
         />
       )}
-      <Button label={creating ? 'Create' : 'Join'} size="large" busy={enter.isPending} onPress={submit} />
+      <Button label={creating ? 'Create' : 'Join'} size="large" busy={joining.isPending} onPress={submit} />
       <Button
         label={creating ? 'I have a join code' : 'Create an organization'}
         variant="bare"
         onPress={() => {
-          enter.reset();
+          joining.reset();
           setCreating(!creating);
         }}
       />

@@ -6,7 +6,7 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { FormField } from '@/components/common/Field';
 import { Welcome } from '@/components/common/Welcome';
-import { useRename } from '@/hooks/useAccount';
+import { useRename } from '@/hooks/account/useAccount';
 
 export function NameScreen(): ReactElement {
   const rename = useRename();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { ErrorCallout } from '@/components/common/Callout';
-import { usePasskeySignIn } from '@/hooks/usePasskeys';
+import { usePasskeySignIn } from '@/hooks/account/usePasskeys';
 import { passkeysSupported } from '@/services/passkeys/passkeys';
 
 export function PasskeySignIn(): ReactElement | null {

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { PermissionCard } from '@/components/common/PermissionCard';
 import { Welcome } from '@/components/common/Welcome';
-import { useLocationAccess } from '@/hooks/usePosition';
+import { useLocationAccess } from '@/hooks/device/usePosition';
 import { notifier } from '@/services/notifications/notifier';
 import { changePreferences } from '@/store/sessionStore';
 import { inBackground } from '@/utils/inBackground';

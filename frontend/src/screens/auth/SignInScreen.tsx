@@ -7,8 +7,8 @@ import { Callout, ErrorCallout } from '@/components/common/Callout';
 import { Card } from '@/components/common/Card';
 import { FormField } from '@/components/common/Field';
 import { Welcome } from '@/components/common/Welcome';
-import { useServerConfig } from '@/hooks/useServerConfig';
-import { useRequestCode, useVerifyCode } from '@/hooks/useSignIn';
+import { useServerConfig } from '@/hooks/server/useServerConfig';
+import { useRequestCode, useVerifyCode } from '@/hooks/account/useSignIn';
 import { PasskeySignIn } from './PasskeySignIn';
 
 function EmailStep({ email, onSent }: { email: string; onSent: (email: string) => void }): ReactElement {

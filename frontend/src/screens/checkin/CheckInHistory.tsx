@@ -8,7 +8,7 @@ import { ListRow, SectionLabel } from '@/components/common/ListRow';
 import { ConfirmSheet } from '@/components/common/Sheet';
 import { Loaded } from '@/components/common/States';
 import { formatPoint } from '@/components/map/formatPoint';
-import { useCheckInHistory, useClearCheckIns } from '@/hooks/useCheckIns';
+import { useCheckInHistory, useClearCheckIns } from '@/hooks/checkin/useCheckIns';
 import type { CheckIn } from '@/services/checkin/history';
 import { formatTime } from '@/utils/format';
 

@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { ChannelBar } from '@/components/checkin/ChannelBar';
-import { HandoverSheet } from '@/components/checkin/HandoverSheet';
+import { ShareResultSheet } from '@/components/checkin/ShareResultSheet';
 import { LocationNotice } from '@/components/checkin/LocationNotice';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
@@ -19,14 +19,14 @@ import { SectionLabel } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
 import { CampusMap } from '@/components/map/CampusMap';
 import type { CampusMapHandle } from '@/components/map/types';
-import { useCampusMap } from '@/hooks/useCampusMap';
-import { useCheckInImage } from '@/hooks/useCheckInImage';
-import { useCheckInPosition } from '@/hooks/useCheckInPosition';
-import { useSendCheckIn } from '@/hooks/useCheckIns';
-import { useContacts } from '@/hooks/useContacts';
-import { useGoBack } from '@/hooks/useGoBack';
-import { useNow } from '@/hooks/useNow';
-import { useOrg } from '@/hooks/useOrgs';
+import { useCampusMap } from '@/hooks/places/useCampusMap';
+import { useCheckInImage } from '@/hooks/checkin/useCheckInImage';
+import { useCheckInPosition } from '@/hooks/checkin/useCheckInPosition';
+import { useSendCheckIn } from '@/hooks/checkin/useCheckIns';
+import { useContacts } from '@/hooks/checkin/useContacts';
+import { useGoBack } from '@/hooks/device/useGoBack';
+import { useNow } from '@/hooks/device/useNow';
+import { useOrg } from '@/hooks/organizations/useOrgs';
 import { radius, space } from '@/theme';
 import { CheckInHistory } from './CheckInHistory';
 
@@ -145,7 +145,7 @@ export function CheckInScreen(): ReactElement {
       </AppText>
 
       <CheckInHistory />
-      {send.data && <HandoverSheet result={send.data} onClose={send.reset} />}
+      {send.data && <ShareResultSheet result={send.data} onClose={send.reset} />}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { isSecurityStaff, isStaff, type Role } from '@campus/domain/rules/access
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Choices } from '@/components/common/Chip';
@@ -9,11 +10,10 @@ import { Row, Stack } from '@/components/common/Layout';
 import { Screen } from '@/components/common/Screen';
 import { Fact } from '@/components/reports/Fact';
 import type { ConsoleSection, ScreenProps, TabParams } from '@/config/screens';
-import { useDeskPresence } from '@/hooks/useDeskPresence';
-import { useOrg, useOrgs } from '@/hooks/useOrgs';
-import { useReportCounts } from '@/hooks/useReports';
-import { useServerConfig } from '@/hooks/useServerConfig';
-import { useWatched } from '@/hooks/useWatched';
+import { useDeskPresence } from '@/hooks/organizations/useDeskPresence';
+import { useOrg, useOrgs } from '@/hooks/organizations/useOrgs';
+import { useReportCounts } from '@/hooks/reports/useReports';
+import { useServerConfig } from '@/hooks/server/useServerConfig';
 import { deskSound } from '@/services/device/deskSound';
 import { changePreferences } from '@/store/sessionStore';
 import { space, useColors, useIsDeskSize } from '@/theme';
@@ -52,7 +52,7 @@ function SectionTabs({
 
 /** The ways in which a report could go unnoticed. */
 function Warnings(): ReactElement | null {
-  const soundBlocked = useWatched(deskSound.blocked);
+  const soundBlocked = useStore(deskSound.blocked);
   const noMail = useServerConfig()?.mailEnabled === false;
   const backgroundColor = useColors().caution.tint;
   if (!soundBlocked && !noMail) return null;

@@ -1,4 +1,4 @@
-import { useChimeForMissedReports, useReportEvents } from '@/hooks/useReportEvents';
+import { useChimeForMissedReports, useReportEvents } from '@/hooks/reports/useReportEvents';
 
 /** Mounted for as long as anyone is signed in, staff or not. */
 export function DeskRuntime(): null {

@@ -2,8 +2,8 @@ import { SECOND } from '@campus/domain/rules/time';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { Vibration } from 'react-native';
-import { useWalk, useWalkSync } from '@/hooks/useEscort';
-import { useNow } from '@/hooks/useNow';
+import { useWalk, useWalkSync } from '@/hooks/escorts/useEscort';
+import { useNow } from '@/hooks/device/useNow';
 import { isOverdue, type Walk } from '@/services/escort/walk';
 
 const BUZZ_MS = [0, 500, 250, 500];

@@ -2,8 +2,8 @@ import { StackActions, useIsFocused, useNavigation } from '@react-navigation/nat
 import { useEffect, useState, type ReactElement } from 'react';
 import { Screen } from '@/components/common/Screen';
 import { Spinner } from '@/components/common/States';
-import { useRunningEscort, useWalk } from '@/hooks/useEscort';
-import { useGoBack } from '@/hooks/useGoBack';
+import { useRunningEscort, useWalk } from '@/hooks/escorts/useEscort';
+import { useGoBack } from '@/hooks/device/useGoBack';
 import { ActiveEscort } from './ActiveEscort';
 import { EscortSetup } from './EscortSetup';
 

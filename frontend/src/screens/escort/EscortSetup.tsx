@@ -16,11 +16,11 @@ import { CampusMap } from '@/components/map/CampusMap';
 import { formatPoint } from '@/components/map/formatPoint';
 import { LocationPicker } from '@/components/map/LocationPicker';
 import type { MapMarker, PickedPoint } from '@/components/map/types';
-import { useCampusMap } from '@/hooks/useCampusMap';
-import { useDeskStaffing } from '@/hooks/useDeskStaffing';
-import { useGoBack } from '@/hooks/useGoBack';
-import { useOrg } from '@/hooks/useOrgs';
-import { usePosition } from '@/hooks/usePosition';
+import { useCampusMap } from '@/hooks/places/useCampusMap';
+import { useDeskStaffing } from '@/hooks/organizations/useDeskStaffing';
+import { useGoBack } from '@/hooks/device/useGoBack';
+import { useOrg } from '@/hooks/organizations/useOrgs';
+import { usePosition } from '@/hooks/device/usePosition';
 import { radius } from '@/theme';
 import { BatteryWarning } from './BatteryWarning';
 

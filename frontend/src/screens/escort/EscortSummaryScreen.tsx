@@ -2,6 +2,7 @@ import type { Escort } from '@campus/domain/schemas/escort';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Callout } from '@/components/common/Callout';
@@ -13,10 +14,9 @@ import { Screen } from '@/components/common/Screen';
 import { Loaded } from '@/components/common/States';
 import { destinationOf } from '@/components/escort/wording';
 import type { ScreenProps } from '@/config/screens';
-import { useLoggedWalk } from '@/hooks/useBattery';
-import { useEscort, useWalk } from '@/hooks/useEscort';
-import { useGoBack } from '@/hooks/useGoBack';
-import { useWatched } from '@/hooks/useWatched';
+import { useLoggedWalk } from '@/hooks/device/useBattery';
+import { useEscort, useWalk } from '@/hooks/escorts/useEscort';
+import { useGoBack } from '@/hooks/device/useGoBack';
 import type { Meter } from '@/services/battery/batteryLog';
 import { trackingOn } from '@/services/escort/walkState';
 import { space } from '@/theme';
@@ -42,7 +42,7 @@ function BatteryRow({ meter, minutes }: { meter: Meter; minutes: number }): Reac
 function Summary({ escort }: { escort: Escort }): ReactElement {
   const { id, status, startedAt, endedAt, expectedMinutes, alarm } = escort;
   const meter = useLoggedWalk(id);
-  const tracking = useWatched(trackingOn);
+  const tracking = useStore(trackingOn);
   const walk = useWalk();
   if (!endedAt) return <Callout text="This escort is still running." />;
 

@@ -1,12 +1,12 @@
-import { batteryStanding, LOW_BATTERY_BELOW_PCT } from '@campus/domain/rules/battery';
+import { batteryBand, LOW_BATTERY_BELOW_PCT } from '@campus/domain/rules/battery';
 import { SLOW_INTERVAL_MS } from '@campus/domain/rules/pointCadence';
 import { isApproximate } from '@campus/domain/rules/geo';
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { Callout } from '@/components/common/Callout';
 import { AccessProblem } from '@/components/escort/AccessProblem';
-import { usePowerStatus } from '@/hooks/useBattery';
-import { useTrackFromHere, useTrackingAccess } from '@/hooks/useEscort';
-import { useWatched } from '@/hooks/useWatched';
+import { usePowerStatus } from '@/hooks/device/useBattery';
+import { useTrackFromHere, useTrackingAccess } from '@/hooks/escorts/useEscort';
 import { isAlarmed, type Walk } from '@/services/escort/walk';
 import { trackingOn } from '@/services/escort/walkState';
 import { formatSpan } from '@/utils/format';
@@ -16,8 +16,8 @@ const NOT_SHARED = 'Your position is not being shared.';
 /** The one thing that most limits what security can see, if there is any. */
 export function WalkProblem({ walk, now }: { walk: Walk; now: number }): ReactElement | null {
   const access = useTrackingAccess();
-  const on = useWatched(trackingOn);
-  const battery = batteryStanding(usePowerStatus()?.pct);
+  const on = useStore(trackingOn);
+  const battery = batteryBand(usePowerStatus()?.pct);
   const track = useTrackFromHere();
   const { meter, cadence, escort } = walk;
   const caution = { tone: 'caution', icon: 'location-searching' } as const;

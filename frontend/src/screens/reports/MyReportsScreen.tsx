@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { Stack } from '@/components/common/Layout';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { EmptyState } from '@/components/common/States';
 import { QueuedCard } from '@/components/outbox/QueuedCard';
 import { ReportCard } from '@/components/reports/ReportCard';
-import { useNow } from '@/hooks/useNow';
-import { useUnsentReports } from '@/hooks/useOutbox';
-import { useMyReports, useReportCounts } from '@/hooks/useReports';
-import { useWatched } from '@/hooks/useWatched';
+import { useNow } from '@/hooks/device/useNow';
+import { useUnsentReports } from '@/hooks/reports/useOutbox';
+import { useMyReports, useReportCounts } from '@/hooks/reports/useReports';
 import { connection } from '@/services/websocket/realtime';
 
 export function MyReportsScreen(): ReactElement {
@@ -17,7 +17,7 @@ export function MyReportsScreen(): ReactElement {
   const reports = useMyReports();
   const open = useReportCounts().data?.mineOpen;
   const now = useNow();
-  const offline = useWatched(connection) === 'offline';
+  const offline = useStore(connection) === 'offline';
   // After a lost reply the server can list a report that the queue still holds.
   const queued = useUnsentReports().filter(
     (item) => !item.delivered && !reports.data?.some(({ clientId }) => clientId === item.clientId),

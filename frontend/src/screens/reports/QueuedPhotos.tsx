@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
+import { useStore } from 'zustand';
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/Button';
 import { Row, Stack } from '@/components/common/Layout';
 import { LocalPhotoTile } from '@/components/photos/LocalPhotoTile';
-import { useLocalPhotos } from '@/hooks/useLocalPhotos';
-import { useOutbox } from '@/hooks/useOutbox';
-import { useWatched } from '@/hooks/useWatched';
+import { useLocalPhotos } from '@/hooks/reports/useLocalPhotos';
+import { useOutbox } from '@/hooks/reports/useOutbox';
 import { UNTRIED, withPhoto, type QueuedPhoto, type QueuedReport } from '@/services/outbox/item';
 import { useColors } from '@/theme';
 import { inBackground } from '@/utils/inBackground';
@@ -21,7 +21,7 @@ function stateOf({ refusal, failures }: QueuedPhoto, fraction: number | undefine
 /** The photos that are still only on this device, each with its own progress and retry. */
 export function QueuedPhotos({ item }: { item: QueuedReport }): ReactElement {
   const outbox = useOutbox();
-  const progress = useWatched(outbox.progress);
+  const progress = useStore(outbox.progress);
   const { brand } = useColors();
   const waiting = item.photos.filter(({ attached }) => !attached);
   const previews = useLocalPhotos(waiting.map(({ name }) => name));

@@ -18,16 +18,16 @@ import { DraftOffer } from '@/components/reportForm/DraftOffer';
 import { PhotoPicker } from '@/components/reportForm/PhotoPicker';
 import { Phrases } from '@/components/reportForm/Phrases';
 import { WhereCard } from '@/components/reportForm/WhereCard';
-import { useCampusMap } from '@/hooks/useCampusMap';
-import { useCategories } from '@/hooks/useCategories';
-import { useDeskStaffing } from '@/hooks/useDeskStaffing';
-import { useGoBack } from '@/hooks/useGoBack';
-import { useLocalPhotos } from '@/hooks/useLocalPhotos';
-import { useOrg } from '@/hooks/useOrgs';
-import { usePhotoDrop } from '@/hooks/usePhotoDrop';
-import { usePosition } from '@/hooks/usePosition';
-import { useReportDraft } from '@/hooks/useReportDraft';
-import { useSendReport } from '@/hooks/useSendReport';
+import { useCampusMap } from '@/hooks/places/useCampusMap';
+import { useCategories } from '@/hooks/organizations/useCategories';
+import { useDeskStaffing } from '@/hooks/organizations/useDeskStaffing';
+import { useGoBack } from '@/hooks/device/useGoBack';
+import { useLocalPhotos } from '@/hooks/reports/useLocalPhotos';
+import { useOrg } from '@/hooks/organizations/useOrgs';
+import { usePhotoDrop } from '@/hooks/reports/usePhotoDrop';
+import { usePosition } from '@/hooks/device/usePosition';
+import { useReportDraft } from '@/hooks/reports/useReportDraft';
+import { useSendReport } from '@/hooks/reports/useSendReport';
 
 const DESK_CHOICES = DESTINATIONS.map((value) => ({ value, label: value === 'security' ? 'Security' : 'Facilities' }));
 
@@ -84,7 +84,7 @@ export function ReportFormScreen(): ReactElement {
       return;
     }
     const onSuccess = (id: string): void => {
-      form.handOver();
+      form.forgetSent();
       navigation.dispatch(StackActions.replace('ReportThread', { id }));
     };
     sending.mutate({ draft, category, location, locationOff }, { onSuccess });

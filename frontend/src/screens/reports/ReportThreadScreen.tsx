@@ -7,6 +7,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp } from '@react-navigation/stack';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { IconButton } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
 import { ConfirmSheet } from '@/components/common/Sheet';
@@ -14,12 +15,11 @@ import { EmptyState, Loaded } from '@/components/common/States';
 import { CallAdvice } from '@/components/outbox/CallAdvice';
 import { DeliverySteps } from '@/components/outbox/DeliverySteps';
 import type { ScreenProps, StackParams } from '@/config/screens';
-import { useGoBack } from '@/hooks/useGoBack';
-import { useNow } from '@/hooks/useNow';
-import { useOrgs } from '@/hooks/useOrgs';
-import { useOutbox } from '@/hooks/useOutbox';
-import { useDeleteReport, useMyReports, useReport } from '@/hooks/useReports';
-import { useWatched } from '@/hooks/useWatched';
+import { useGoBack } from '@/hooks/device/useGoBack';
+import { useNow } from '@/hooks/device/useNow';
+import { useOrgs } from '@/hooks/organizations/useOrgs';
+import { useOutbox } from '@/hooks/reports/useOutbox';
+import { useDeleteReport, useMyReports, useReport } from '@/hooks/reports/useReports';
 import type { QueuedReport } from '@/services/outbox/item';
 import { space } from '@/theme';
 import { inBackground } from '@/utils/inBackground';
@@ -27,11 +27,11 @@ import { Thread } from '../thread/Thread';
 import { QueuedPhotos } from './QueuedPhotos';
 import { QueuedThread } from './QueuedThread';
 
-function Standing({ report }: { report: Report }): ReactElement {
+function DeliveryStatus({ report }: { report: Report }): ReactElement {
   const org = useOrgs().data?.find(({ id }) => id === report.orgId);
   const overdue = isUnseenTooLong(report, useNow(SECOND));
   return (
-    <ScrollView tabIndex={0} style={styles.standing} contentContainerStyle={styles.standingContent}>
+    <ScrollView tabIndex={0} style={styles.delivery} contentContainerStyle={styles.deliveryContent}>
       <DeliverySteps report={report} />
       {org && overdue && <CallAdvice why="unseen" org={org} />}
     </ScrollView>
@@ -62,7 +62,7 @@ function DeliveredThread({ reportId, item }: { reportId: string; item: QueuedRep
         )
       }
     >
-      {report && <Standing report={report} />}
+      {report && <DeliveryStatus report={report} />}
       <View style={styles.thread}>
         <Thread reportId={reportId} side="reporter" banner={item && <QueuedPhotos item={item} />} />
       </View>
@@ -101,9 +101,9 @@ export function ReportThreadScreen({ route }: ScreenProps<'ReportThread'>): Reac
   const navigation = useNavigation<StackNavigationProp<StackParams, 'ReportThread'>>();
   const { id } = route.params;
   const outbox = useOutbox();
-  const items = useWatched(outbox.items);
+  const items = useStore(outbox.items);
   const item = items?.find(({ clientId, delivered }) => clientId === id || delivered?.reportId === id);
-  const deliveredAs = useWatched(outbox.deliveredAs)[id] ?? item?.delivered?.reportId;
+  const deliveredAs = useStore(outbox.deliveredAs)[id] ?? item?.delivered?.reportId;
   const reportId = clientIdSchema.safeParse(id).success ? deliveredAs : id;
 
   useEffect(() => {
@@ -117,7 +117,7 @@ export function ReportThreadScreen({ route }: ScreenProps<'ReportThread'>): Reac
 
 // Over a keyboard on a small phone, the advice gives way to the reply box.
 const styles = StyleSheet.create({
-  standing: { flexGrow: 0, flexShrink: 1 },
-  standingContent: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.sm },
+  delivery: { flexGrow: 0, flexShrink: 1 },
+  deliveryContent: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.sm },
   thread: { flex: 1, minHeight: 200 },
 });

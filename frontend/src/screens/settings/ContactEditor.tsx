@@ -5,7 +5,7 @@ import { Button } from '@/components/common/Button';
 import { ErrorCallout } from '@/components/common/Callout';
 import { Card } from '@/components/common/Card';
 import { FormField } from '@/components/common/Field';
-import { useChangeContact } from '@/hooks/useContacts';
+import { useChangeContact } from '@/hooks/checkin/useContacts';
 import { contactForm, type Contact } from '@/services/checkin/contacts';
 import { newClientId } from '@/utils/ids';
 

@@ -5,8 +5,8 @@ import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
 import { ConfirmSheet } from '@/components/common/Sheet';
 import { EmptyState, Loaded } from '@/components/common/States';
-import { useChangeContact, useContacts } from '@/hooks/useContacts';
-import { useGoBack } from '@/hooks/useGoBack';
+import { useChangeContact, useContacts } from '@/hooks/checkin/useContacts';
+import { useGoBack } from '@/hooks/device/useGoBack';
 import type { Contact } from '@/services/checkin/contacts';
 import { ContactEditor } from './ContactEditor';
 

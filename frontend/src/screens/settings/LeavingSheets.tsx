@@ -5,8 +5,8 @@ import { useState, type ReactElement } from 'react';
 import { Callout } from '@/components/common/Callout';
 import { SwitchRow } from '@/components/common/ListRow';
 import { ConfirmSheet } from '@/components/common/Sheet';
-import { useDeleteAccount } from '@/hooks/useDeleteAccount';
-import { useUnsentReports } from '@/hooks/useOutbox';
+import { useDeleteAccount } from '@/hooks/account/useDeleteAccount';
+import { useUnsentReports } from '@/hooks/reports/useOutbox';
 import { endSession } from '@/services/session/endSession';
 import { countOf } from '@/utils/format';
 

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { PermissionCard } from '@/components/common/PermissionCard';
-import { useLocationAccess } from '@/hooks/usePosition';
+import { useLocationAccess } from '@/hooks/device/usePosition';
 import { inForeground } from '@/services/device/foreground';
 import { notifier } from '@/services/notifications/notifier';
 import { inBackground } from '@/utils/inBackground';
@@ -14,7 +14,7 @@ export function MissingPermissions(): ReactElement {
   useEffect(() => {
     const read = (): void => inBackground(notifier.isAllowed().then(setNotifying));
     read();
-    return inForeground.listen(read);
+    return inForeground.subscribe(read);
   }, []);
 
   const askToNotify = async (): Promise<void> => {

@@ -7,8 +7,8 @@ import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
 import { ConfirmSheet } from '@/components/common/Sheet';
 import { EmptyState, Loaded } from '@/components/common/States';
-import { useGoBack } from '@/hooks/useGoBack';
-import { useAddPasskey, usePasskeys, useRemovePasskey } from '@/hooks/usePasskeys';
+import { useGoBack } from '@/hooks/device/useGoBack';
+import { useAddPasskey, usePasskeys, useRemovePasskey } from '@/hooks/account/usePasskeys';
 import { passkeysSupported } from '@/services/passkeys/passkeys';
 import { formatTime } from '@/utils/format';
 

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { Button } from '@/components/common/Button';
 import { FormField } from '@/components/common/Field';
 import { Sheet } from '@/components/common/Sheet';
-import { useAccount, useRename } from '@/hooks/useAccount';
+import { useAccount, useRename } from '@/hooks/account/useAccount';
 
 export function RenameSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { displayName } = useAccount().user;

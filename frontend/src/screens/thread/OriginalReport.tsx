@@ -13,8 +13,8 @@ import type { MapMarker } from '@/components/map/types';
 import { Fact } from '@/components/reports/Fact';
 import { StatusBadge } from '@/components/reports/StatusBadge';
 import { DESK_NAMES, joinFacts, photosArriving, placeLine, placeName, timesLine } from '@/components/reports/wording';
-import { useCampusMap } from '@/hooks/useCampusMap';
-import { useNow } from '@/hooks/useNow';
+import { useCampusMap } from '@/hooks/places/useCampusMap';
+import { useNow } from '@/hooks/device/useNow';
 import { radius, space } from '@/theme';
 import { Thumbnail } from './ServerPhoto';
 

@@ -8,9 +8,9 @@ import { AppText } from '@/components/common/AppText';
 import { Stack } from '@/components/common/Layout';
 import { CameraModal } from '@/components/photos/CameraModal';
 import type { Side } from '@/components/reports/wording';
-import { useReplying } from '@/hooks/useMessages';
-import { usePhotoDrop } from '@/hooks/usePhotoDrop';
-import { useShortcuts } from '@/hooks/useShortcuts';
+import { useReplying } from '@/hooks/reports/useMessages';
+import { usePhotoDrop } from '@/hooks/reports/usePhotoDrop';
+import { useShortcuts } from '@/hooks/device/useShortcuts';
 import { space, themedStyles } from '@/theme';
 
 const READY_REPLIES: Record<Side, Record<Destination, string[]>> = {

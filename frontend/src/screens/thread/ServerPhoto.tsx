@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
-import { usePhotoSource } from '@/hooks/usePhotoSource';
+import { usePhotoSource } from '@/hooks/reports/usePhotoSource';
 import { radius, space, themedStyles } from '@/theme';
 
 function Picture({ uri, label }: { uri: string; label: string }): ReactElement {

@@ -34,7 +34,7 @@ export function announceOnce(userId: string, alerts: readonly Alert[]): Promise<
     const announced = (await records.get(RECORD).catch(() => null)) ?? [];
     const known = new Set(announced.map(({ id }) => id));
     const fresh = newestFirst(alerts.filter(({ id }) => !known.has(id))).reverse();
-    if (fresh.length === 0 || currentSession.get()?.user.id !== userId) return;
+    if (fresh.length === 0 || currentSession.getState()?.user.id !== userId) return;
 
     fresh.forEach((alert) => deliverNotice(noticeOf(alert)));
     const kept = announced.filter((alert) => !isExpired(alert, Date.now() - REMEMBER_PAST_EXPIRY_MS));

@@ -6,8 +6,8 @@ import { createApi } from './client';
 /** Calls any route of the contract by its name, as the signed-in user. */
 export const api = createApi({
   serverUrl,
-  session: currentSession.get,
+  session: currentSession.getState,
   onSessionRefused: (token) => {
-    if (token === currentSession.get()?.token) inBackground(dropSession());
+    if (token === currentSession.getState()?.token) inBackground(dropSession());
   },
 });

@@ -2,7 +2,6 @@ import { DAY } from '@campus/domain/rules/time';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
-import { inBackground } from '@/utils/inBackground';
 import { currentSession } from '../session/credentials';
 import { cacheStore } from '../storage/cacheStore';
 import { DEVICE_FORMAT } from '../storage/format';
@@ -40,7 +39,8 @@ export function persistenceFor(userId: string): Omit<PersistQueryClientOptions, 
       storage: {
         getItem: cacheStore.get,
         // Writes are throttled, so one can come after sign-out.
-        setItem: async (key, value) => currentSession.get()?.user.id === userId && (await cacheStore.set(key, value)),
+        setItem: async (key, value) =>
+          currentSession.getState()?.user.id === userId && (await cacheStore.set(key, value)),
         removeItem: cacheStore.clear,
       },
       // Data whose last refetch failed is exactly what an offline start needs. The failure is not.
@@ -64,5 +64,3 @@ export function persistenceFor(userId: string): Omit<PersistQueryClientOptions, 
     },
   };
 }
-
-currentSession.listen((session) => session === null && inBackground(cacheStore.clear()));

@@ -9,7 +9,7 @@ import {
 import { newClientId } from '@/utils/ids';
 import { inBackground } from '@/utils/inBackground';
 import { sharing } from '../sharing/sharing';
-import type { Handover, Outgoing } from '../sharing/types';
+import type { ShareResult, Outgoing } from '../sharing/types';
 import { addressesFor, type Contact } from './contacts';
 import { checkInRecords, trimHistory, type CheckIn } from './history';
 
@@ -19,7 +19,7 @@ export interface CheckInRequest extends CheckInContent {
   image: string | null;
 }
 
-export interface CheckInResult extends Handover {
+export interface CheckInResult extends ShareResult {
   message: Outgoing;
   /** False when the history could not be written. */
   logged: boolean;
@@ -61,10 +61,10 @@ export async function sendCheckIn(userId: string, request: CheckInRequest): Prom
   // Logged first, because the system may end this app while the other one is in front.
   void log('opened');
   try {
-    const handover = await sharing.handOver(message);
-    const logged = await log(handover.outcome);
+    const result = await sharing.share(message);
+    const logged = await log(result.outcome);
     inBackground(trimHistory(userId));
-    return { ...handover, message, logged };
+    return { ...result, message, logged };
   } catch (cause) {
     await log('cancelled');
     throw new Error('No app could take this check-in. Try another way to send it.', { cause });

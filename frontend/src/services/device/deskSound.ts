@@ -1,7 +1,7 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { Vibration } from 'react-native';
+import { createStore } from 'zustand/vanilla';
 import { inBackground } from '@/utils/inBackground';
-import { createWatched } from '@/utils/signal';
 import chime from '../../../assets/chime.wav';
 import siren from '../../../assets/siren.wav';
 import type { DeskSound } from './types';
@@ -21,7 +21,7 @@ function play(source: number, loop: boolean): () => void {
 }
 
 export const deskSound: DeskSound = {
-  blocked: createWatched(false),
+  blocked: createStore(() => false),
   chime: () => void setTimeout(play(chime, false), CHIME_MS),
   siren: () => {
     const stop = play(siren, true);

@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
-import { createWatched } from '@/utils/signal';
+import { createStore } from 'zustand/vanilla';
 
 /** Whether the app, or its browser tab, is on screen. */
-export const inForeground = createWatched(AppState.currentState !== 'background');
+export const inForeground = createStore(() => AppState.currentState !== 'background');
 
-AppState.addEventListener('change', (state) => inForeground.set(state !== 'background'));
+AppState.addEventListener('change', (state) => inForeground.setState(state !== 'background'));

@@ -1,4 +1,4 @@
-import { batteryStanding } from '@campus/domain/rules/battery';
+import { batteryBand } from '@campus/domain/rules/battery';
 import type { Escort, EscortPoint } from '@campus/domain/schemas/escort';
 import type { Received } from './walk';
 
@@ -37,7 +37,7 @@ function urgency(escort: Escort): number {
     status === 'alarm',
     status === 'overdue',
     signalLost,
-    batteryStanding(lastPoint?.batteryPct) === 'critical',
+    batteryBand(lastPoint?.batteryPct) === 'critical',
     true,
   ];
   return signs.indexOf(true);

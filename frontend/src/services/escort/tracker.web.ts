@@ -21,7 +21,7 @@ function watch(): Unsubscribe {
   );
   // A browser reports only changes, so a quiet watch on a visible page means "still here". On a hidden page it means nothing.
   const timer = setInterval(
-    () => fixes.emit(current && inForeground.get() ? [{ ...current, at: Date.now() }] : []),
+    () => fixes.emit(current && inForeground.getState() ? [{ ...current, at: Date.now() }] : []),
     REPEAT_MS,
   );
   const awake = activateKeepAwakeAsync(WAKE_LOCK);
@@ -34,7 +34,7 @@ function watch(): Unsubscribe {
 }
 
 // Hiding the page releases the wake lock and leaves the position stale.
-inForeground.listen((visible) => {
+inForeground.subscribe((visible) => {
   if (!visible || !stopTracking) return;
   stopTracking();
   stopTracking = watch();

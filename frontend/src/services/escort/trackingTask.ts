@@ -1,5 +1,4 @@
-import { inBackground } from '@/utils/inBackground';
-import { currentSession, restoreSession } from '../session/credentials';
+import { restoreSession } from '../session/credentials';
 import { retryPresses } from './delivery';
 import { recordFixes } from './recordFixes';
 import { tracker } from './tracker';
@@ -11,7 +10,5 @@ tracker.onFixes(async (fixes) => {
   await restoreSession();
   await Promise.all([retryPresses(), recordFixes(fixes)]);
   // A registration outlives the app, and may outlive its escort.
-  if (!currentWalk.get()?.meter) await syncTracking();
+  if (!currentWalk.getState()?.meter) await syncTracking();
 });
-
-currentSession.listen((session) => session === null && inBackground(syncTracking()));

@@ -1,7 +1,7 @@
 import { isBatteryLow } from '@campus/domain/rules/battery';
 import { MINUTE } from '@campus/domain/rules/time';
 import type { Escort } from '@campus/domain/schemas/escort';
-import { createWatched } from '@/utils/signal';
+import { createStore } from 'zustand/vanilla';
 import { isRefusal } from '../api/failures';
 import { advanceMeter, logWalk, startMeter } from '../battery/batteryLog';
 import { readBattery } from '../battery/batteryStatus';
@@ -14,7 +14,7 @@ import { isAlarmed, newWalk, received, type Walk } from './walk';
 import { changeWalk, readWalk } from './walkStore';
 
 /** Whether the system is giving us positions, by its own account. */
-export const trackingOn = createWatched<boolean | undefined>(undefined);
+export const trackingOn = createStore<boolean | undefined>(() => undefined);
 
 let lastEnded: Escort | undefined;
 
@@ -29,9 +29,9 @@ export function syncTracking(): Promise<void> {
     const wanted = Boolean((await readWalk())?.meter);
     const on = await tracker.isOn();
     // A failure shows on the escort's screen through `trackingOn`, and the next sync tries again.
-    if (wanted && !on && inForeground.get()) await tracker.start().catch(console.warn);
+    if (wanted && !on && inForeground.getState()) await tracker.start().catch(console.warn);
     if (!wanted && on) await tracker.stop().catch(console.warn);
-    trackingOn.set(await tracker.isOn());
+    trackingOn.setState(await tracker.isOn());
   });
 }
 

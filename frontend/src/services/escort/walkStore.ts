@@ -1,4 +1,4 @@
-import { createWatched } from '@/utils/signal';
+import { createStore } from 'zustand/vanilla';
 import { currentSession } from '../session/credentials';
 import { exclusive } from '../storage/exclusive';
 import { keyValue } from '../storage/keyValue';
@@ -8,22 +8,20 @@ import { walkSchema, type Walk } from './walk';
 const ID = 'current';
 
 /** The signed-in user's walk. `undefined` until storage has been read. */
-export const currentWalk = createWatched<Walk | null | undefined>(undefined);
+export const currentWalk = createStore<Walk | null | undefined>(() => undefined);
 
-let owner: string | undefined;
 /** The last write failed, so memory is ahead of the disk. A full disk must not stop a call for help. */
 let unsaved = false;
 
 export function signedInUserId(): string | undefined {
-  return currentSession.get()?.user.id;
+  return currentSession.getState()?.user.id;
 }
 
-currentSession.listen(() => {
-  if (owner === signedInUserId()) return;
-  owner = signedInUserId();
+/** Drops the walk from memory. The stored one stays for its owner. */
+export function forgetWalk(): void {
   unsaved = false;
-  currentWalk.set(undefined);
-});
+  currentWalk.setState(undefined);
+}
 
 /** Reads, changes and stores the walk in one turn, which other tabs and the background task wait for. */
 export function changeWalk(
@@ -34,18 +32,17 @@ export function changeWalk(
   const records = accountRecords(keyValue, userId, 'walk', walkSchema);
 
   return exclusive('escort-walk', async () => {
-    const before = unsaved ? (currentWalk.get() ?? null) : await records.get(ID);
+    const before = unsaved ? (currentWalk.getState() ?? null) : await records.get(ID);
     if (signedInUserId() !== userId) return null;
     const after = await change(before, userId);
     if (signedInUserId() !== userId) return null;
-    owner = userId;
     if (after !== before || unsaved) {
       unsaved = await (after ? records.set(ID, after) : records.remove(ID)).then(
         () => false,
         () => true,
       );
     }
-    if (JSON.stringify(after) !== JSON.stringify(currentWalk.get())) currentWalk.set(after);
+    if (JSON.stringify(after) !== JSON.stringify(currentWalk.getState())) currentWalk.setState(after, true);
     return after;
   });
 }

@@ -1,7 +1,6 @@
 import { inBackground } from '@/utils/inBackground';
 import { newClientId } from '@/utils/ids';
 import { createSignal } from '@/utils/signal';
-import { currentSession } from '../session/credentials';
 import { readPreferences } from '../session/preferences';
 import { keyValue } from '../storage/keyValue';
 import { notifier } from './notifier';
@@ -42,6 +41,3 @@ export function recallNotice(id: string): void {
   withdrawn.emit(id);
   inBackground(notifier.cancel(id));
 }
-
-// The next user of this device must not find the last one's notices.
-currentSession.listen((session) => session === null && inBackground(notifier.cancelAll()));

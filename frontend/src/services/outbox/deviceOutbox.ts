@@ -1,6 +1,5 @@
 import { api } from '../api/api';
 import { photoFiles } from '../media/photoFiles';
-import { currentSession } from '../session/credentials';
 import { exclusive } from '../storage/exclusive';
 import { keyValue } from '../storage/keyValue';
 import { createOutbox, type Outbox } from './outbox';
@@ -10,7 +9,7 @@ let open: { userId: string; outbox: Outbox } | undefined;
 /** The one queue that the screens and the background task share. */
 export function outboxOf(userId: string): Outbox {
   if (open?.userId === userId) return open.outbox;
-  open?.outbox.stop();
+  closeOutbox();
   const outbox = createOutbox({
     userId,
     api,
@@ -27,8 +26,8 @@ export function outboxOf(userId: string): Outbox {
   return outbox;
 }
 
-currentSession.listen((session) => {
-  if (session) return;
+/** Stops sending. The queue stays on disk for its owner. */
+export function closeOutbox(): void {
   open?.outbox.stop();
   open = undefined;
-});
+}

@@ -1,7 +1,8 @@
 import { retryDelayMs } from '@campus/domain/rules/delivery';
 import type { ReportDetail } from '@campus/domain/schemas/report';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { inBackground } from '@/utils/inBackground';
-import { createSignal, createWatched, type Signal, type Unsubscribe, type Watched } from '@/utils/signal';
+import { createSignal, type Signal, type Unsubscribe } from '@/utils/signal';
 import { accountRecords } from '../storage/records';
 import type { Exclusive, KeyValueStore } from '../storage/types';
 import {
@@ -14,9 +15,9 @@ import {
   type QueuedReport,
   type WrittenReport,
 } from './item';
-import { takeStep, type Courier, type Outcome } from './steps';
+import { takeStep, type StepContext, type Outcome } from './steps';
 
-interface OutboxSetup extends Courier {
+interface OutboxSetup extends StepContext {
   store: KeyValueStore;
   exclusive: Exclusive;
   after: (ms: number, run: () => void) => Unsubscribe;
@@ -24,11 +25,11 @@ interface OutboxSetup extends Courier {
 
 export interface Outbox {
   /** Newest first. Undefined until read from disk. */
-  items: Watched<QueuedReport[] | undefined>;
+  items: StoreApi<QueuedReport[] | undefined>;
   /** From 0 to 1, by photo name, while uploading. */
-  progress: Watched<Partial<Record<string, number>>>;
+  progress: StoreApi<Partial<Record<string, number>>>;
   /** Report ids by `clientId`, for what was delivered since launch. */
-  deliveredAs: Watched<Partial<Record<string, string>>>;
+  deliveredAs: StoreApi<Partial<Record<string, string>>>;
   onConfirmed: Signal<ReportDetail>['listen'];
   /** Resolves once the report is on disk, before any request. A repeated `clientId` adds nothing. */
   add: (report: WrittenReport) => Promise<void>;
@@ -48,16 +49,20 @@ type Start = () => Promise<QueuedReport | null>;
 export function createOutbox(setup: OutboxSetup): Outbox {
   const { exclusive, now } = setup;
   const records = accountRecords(setup.store, setup.userId, 'outbox', queuedReportSchema);
-  const items = createWatched<QueuedReport[] | undefined>(undefined);
-  const progress: Outbox['progress'] = createWatched({});
-  const deliveredAs: Outbox['deliveredAs'] = createWatched({});
+  const items = createStore<QueuedReport[] | undefined>(() => undefined);
+  const progress: Outbox['progress'] = createStore(() => ({}));
+  const deliveredAs: Outbox['deliveredAs'] = createStore(() => ({}));
   const confirmed = createSignal<ReportDetail>();
   const timers = new Map<string, Unsubscribe>();
   const added = new Map<string, Promise<void>>();
   let stopped = false;
 
   const inTurn = <Result>(work: () => Promise<Result>): Promise<Result> => exclusive(`outbox/${setup.userId}`, work);
-  const publish = (all: QueuedReport[]): void => items.set(all.sort((a, b) => b.writtenAt - a.writtenAt));
+  const publish = (all: QueuedReport[]): void =>
+    items.setState(
+      all.sort((a, b) => b.writtenAt - a.writtenAt),
+      true,
+    );
   const reload = (): Promise<void> => inTurn(async () => publish(await records.all()));
 
   function write(
@@ -68,10 +73,10 @@ export function createOutbox(setup: OutboxSetup): Outbox {
       const before = await records.get(clientId);
       const changed = change(before);
       const after = changed && isFinished(changed, now()) ? null : changed;
-      if (changed?.delivered) deliveredAs.set({ ...deliveredAs.get(), [clientId]: changed.delivered.reportId });
+      if (changed?.delivered) deliveredAs.setState({ [clientId]: changed.delivered.reportId });
       if (after !== before) await (after ? records.set(clientId, after) : records.remove(clientId));
 
-      const others = (items.get() ?? (await records.all())).filter((item) => item.clientId !== clientId);
+      const others = (items.getState() ?? (await records.all())).filter((item) => item.clientId !== clientId);
       publish(after ? [...others, after] : others);
       for (const { name } of before?.photos ?? []) {
         if (!after?.photos.some((photo) => photo.name === name)) inBackground(setup.photos.remove(name));
@@ -94,7 +99,7 @@ export function createOutbox(setup: OutboxSetup): Outbox {
     let item = await start();
     for (let step; item && !stopped && (step = nextStep(item, now()));) {
       const name = step.kind === 'upload' ? step.photo.name : undefined;
-      const report = (fraction?: number): void => void (name && progress.set({ ...progress.get(), [name]: fraction }));
+      const report = (fraction?: number): void => void (name && progress.setState({ [name]: fraction }));
       report(0);
       const outcome: Outcome = await takeStep(item, step, setup, report);
       if (outcome.report) confirmed.emit(outcome.report);
@@ -149,7 +154,7 @@ export function createOutbox(setup: OutboxSetup): Outbox {
     sendNow: async () => {
       await reload();
       await Promise.all(
-        (items.get() ?? []).map(({ clientId }) =>
+        (items.getState() ?? []).map(({ clientId }) =>
           advance(clientId, () => write(clientId, (item) => item && dueNow(item))),
         ),
       );

@@ -13,7 +13,8 @@ import {
   type Step,
 } from './item';
 
-export interface Courier {
+/** What a step needs from outside. */
+export interface StepContext {
   userId: string;
   api: Api;
   photos: Pick<PhotoFiles, 'prepare' | 'remove'>;
@@ -26,12 +27,12 @@ export interface Outcome {
   report?: ReportDetail;
 }
 
-const ageOf = (time: number, { now }: Courier): number => Math.max(0, Math.round(now() - time));
+const ageOf = (time: number, { now }: StepContext): number => Math.max(0, Math.round(now() - time));
 
-async function create(sent: QueuedReport, courier: Courier): Promise<Outcome> {
+async function create(sent: QueuedReport, context: StepContext): Promise<Outcome> {
   const { clientId, categoryId, destination, text, anonymous, location, locationNote, locationOff } = sent;
-  const report = await courier.api('createReport', {
-    asUser: courier.userId,
+  const report = await context.api('createReport', {
+    asUser: context.userId,
     params: { id: sent.orgId },
     body: {
       ...{ clientId, categoryId, destination, text, anonymous, locationNote, locationOff },
@@ -40,11 +41,11 @@ async function create(sent: QueuedReport, courier: Courier): Promise<Outcome> {
         lon: location.lon,
         accuracyM: location.accuracyM,
         locationSource: location.source,
-        locatedAgoMs: ageOf(location.at, courier),
+        locatedAgoMs: ageOf(location.at, context),
       }),
       fileRefs: isBlank(text) ? sent.photos.flatMap(({ fileRef }) => fileRef ?? []) : [],
       expectedPhotos: expectedPhotos(sent),
-      writtenAgoMs: ageOf(sent.writtenAt, courier),
+      writtenAgoMs: ageOf(sent.writtenAt, context),
     },
   });
   if (report.clientId !== clientId) throw new Error('The reply is about another report.');
@@ -57,7 +58,7 @@ async function create(sent: QueuedReport, courier: Courier): Promise<Outcome> {
   return { report, change: (item) => withConfirmedPhotos({ ...item, ...UNTRIED, delivered }, report) };
 }
 
-async function amend(sent: QueuedReport, reportId: string, courier: Courier): Promise<Outcome> {
+async function amend(sent: QueuedReport, reportId: string, context: StepContext): Promise<Outcome> {
   const { location } = sent;
   const delivered = { reportId, expectedPhotos: expectedPhotos(sent), locationAt: location?.at ?? null };
   const fix =
@@ -66,11 +67,11 @@ async function amend(sent: QueuedReport, reportId: string, courier: Courier): Pr
           lat: location.lat,
           lon: location.lon,
           accuracyM: location.accuracyM,
-          locatedAgoMs: ageOf(location.at, courier),
+          locatedAgoMs: ageOf(location.at, context),
         }
       : undefined;
-  const report = await courier.api('amendReport', {
-    asUser: courier.userId,
+  const report = await context.api('amendReport', {
+    asUser: context.userId,
     params: { id: reportId },
     body: { fix, expectedPhotos: delivered.expectedPhotos },
   });
@@ -80,18 +81,18 @@ async function amend(sent: QueuedReport, reportId: string, courier: Courier): Pr
 async function attempt(
   item: QueuedReport,
   step: Step,
-  courier: Courier,
+  context: StepContext,
   onProgress: (fraction: number) => void,
 ): Promise<Outcome> {
-  const { api, userId: asUser } = courier;
+  const { api, userId: asUser } = context;
   if (step.kind === 'upload') {
-    const { part } = await courier.photos.prepare(step.photo.name);
+    const { part } = await context.photos.prepare(step.photo.name);
     const { fileRef } = await api('uploadPhoto', { asUser, params: { id: item.orgId }, file: part, onProgress });
     return { change: (current) => withPhoto(current, step.photo.name, { fileRef }) };
   }
-  if (!item.delivered) return create(item, courier);
+  if (!item.delivered) return create(item, context);
   const id = item.delivered.reportId;
-  if (step.kind !== 'attach') return amend(item, id, courier);
+  if (step.kind !== 'attach') return amend(item, id, context);
 
   const fileRef = step.photo.fileRef ?? '';
   const report = await api('attachPhoto', { asUser, params: { id }, body: { fileRef } });
@@ -121,10 +122,10 @@ function afterFailure(item: QueuedReport, step: Step, error: unknown, now: numbe
 export function takeStep(
   item: QueuedReport,
   step: Step,
-  courier: Courier,
+  context: StepContext,
   onProgress: (fraction: number) => void,
 ): Promise<Outcome> {
-  return attempt(item, step, courier, onProgress).catch((error: unknown) => ({
-    change: (current) => afterFailure(current, step, error, courier.now()),
+  return attempt(item, step, context, onProgress).catch((error: unknown) => ({
+    change: (current) => afterFailure(current, step, error, context.now()),
   }));
 }

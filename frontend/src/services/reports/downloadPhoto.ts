@@ -13,7 +13,7 @@ const JPEG = 'image/jpeg';
 export async function downloadPhoto(fileRef: string, size: PhotoSize): Promise<string> {
   const { data, headers } = await axios.get<Blob>(routeUrl(serverUrl, ROUTES.getPhoto, { fileRef }), {
     params: { size },
-    headers: { Authorization: `Bearer ${currentSession.get()?.token}` },
+    headers: { Authorization: `Bearer ${currentSession.getState()?.token}` },
     responseType: 'blob',
     timeout: UPLOAD_TIMEOUT_MS,
   });

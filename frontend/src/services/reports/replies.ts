@@ -1,7 +1,7 @@
 import type { Message, Report } from '@campus/domain/schemas/report';
+import { createStore } from 'zustand/vanilla';
 import { newClientId } from '@/utils/ids';
 import { inBackground } from '@/utils/inBackground';
-import { createWatched } from '@/utils/signal';
 import { api } from '../api/api';
 import { photoFiles } from '../media/photoFiles';
 import type { PhotoFiles } from '../media/types';
@@ -13,29 +13,25 @@ export interface Reply {
 }
 
 /** What is in each thread's box, kept while the user looks at other threads. */
-export const replyDrafts = createWatched<Record<string, Reply | undefined>>({});
+export const replyDrafts = createStore<Record<string, Reply | undefined>>(() => ({}));
 
 /** Replies that the server has not confirmed. A retry carries the same `clientId`, so it posts once. */
 const unconfirmed = new Map<string, string>();
 
-let owner = currentSession.get()?.user.id;
-
 /** Apart from the photos of unsent reports, which outlive a restart and a sign-out. */
-const replyPhotos = (userId = owner): PhotoFiles => photoFiles(`${userId}-replies`);
+const replyPhotos = (userId = currentSession.getState()?.user.id): PhotoFiles => photoFiles(`${userId}-replies`);
 
-currentSession.listen((session) => {
-  if (session?.user.id === owner) return;
-  inBackground(replyPhotos(owner ?? session?.user.id).erase());
-  owner = session?.user.id;
-  replyDrafts.set({});
+/** Empties every reply box, and erases this user's attached photos. */
+export function discardReplies(userId: string): Promise<void> {
+  replyDrafts.setState({}, true);
   unconfirmed.clear();
-});
+  return replyPhotos(userId).erase();
+}
 
 export function changeDraft(key: string, change: (draft: Reply) => Partial<Reply>): void {
-  const drafts = replyDrafts.get();
-  const before = drafts[key] ?? { text: '' };
+  const before = replyDrafts.getState()[key] ?? { text: '' };
   const after = { ...before, ...change(before) };
-  replyDrafts.set({ ...drafts, [key]: after });
+  replyDrafts.setState({ [key]: after });
   if (before.photo && before.photo !== after.photo) inBackground(replyPhotos().remove(before.photo.name));
 }
 

@@ -1,5 +1,5 @@
 import { sessionSchema, type Session } from '@campus/domain/schemas/account';
-import { createWatched } from '@/utils/signal';
+import { createStore } from 'zustand/vanilla';
 import { upgradeStorage } from '../storage/format';
 import { keyValue } from '../storage/keyValue';
 import { parseRecord } from '../storage/records';
@@ -8,24 +8,24 @@ import { vault } from '../storage/vault';
 const KEY = 'session';
 
 /** `undefined` until storage has been read. */
-export const currentSession = createWatched<Session | null | undefined>(undefined);
+export const currentSession = createStore<Session | null | undefined>(() => undefined);
 
 /** The way into storage for the app and for background tasks. A read error rejects, and signs nobody out. */
 export async function restoreSession(): Promise<Session | null> {
-  if (currentSession.get() === undefined) {
+  if (currentSession.getState() === undefined) {
     await upgradeStorage(keyValue);
     const stored = parseRecord(sessionSchema, await vault.get(KEY));
-    if (currentSession.get() === undefined) currentSession.set(stored);
+    if (currentSession.getState() === undefined) currentSession.setState(stored, true);
   }
-  return currentSession.get() ?? null;
+  return currentSession.getState() ?? null;
 }
 
 export async function saveSession(session: Session): Promise<void> {
   await vault.set(KEY, JSON.stringify(session));
-  currentSession.set(session);
+  currentSession.setState(session, true);
 }
 
 export async function dropSession(): Promise<void> {
-  currentSession.set(null);
+  currentSession.setState(null);
   await vault.remove(KEY);
 }

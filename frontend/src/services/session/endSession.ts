@@ -11,7 +11,7 @@ export async function eraseDeviceData(userId: string): Promise<void> {
 
 /** Works offline too. With `erase`, what exists only on this device goes as well. */
 export async function endSession({ erase }: { erase: boolean }): Promise<void> {
-  const session = currentSession.get();
+  const session = currentSession.getState();
   if (!session) return;
   inBackground(api('signOut'));
   await dropSession();

@@ -14,7 +14,7 @@ export type Preferences = z.infer<typeof preferencesSchema>;
 const ID = 'current';
 
 function records(): Records<Preferences> | undefined {
-  const session = currentSession.get();
+  const session = currentSession.getState();
   return session ? accountRecords(keyValue, session.user.id, 'preferences', preferencesSchema) : undefined;
 }
 

@@ -5,13 +5,11 @@ import * as MailComposer from 'expo-mail-composer';
 import { shareAsync } from 'expo-sharing';
 import * as SMS from 'expo-sms';
 import { Platform, Share } from 'react-native';
-import { inBackground } from '@/utils/inBackground';
-import { currentSession } from '../session/credentials';
 import { copyForFacebook, facebookShareUrl } from './facebook';
-import { IMAGE_NAME, IMAGE_TYPE, type Handover, type Outgoing, type Sharing } from './types';
+import { IMAGE_NAME, IMAGE_TYPE, type ShareResult, type Outgoing, type Sharing } from './types';
 
 /** Gives null when the channel's app is missing. */
-type Composer = (message: Outgoing) => Promise<Handover | null>;
+type Composer = (message: Outgoing) => Promise<ShareResult | null>;
 
 const isAndroid = Platform.OS === 'android';
 
@@ -19,11 +17,11 @@ const isAndroid = Platform.OS === 'android';
 const keptImage = (): File => new File(Paths.cache, IMAGE_NAME);
 
 /** Android tells nothing true: its SMS result is always `unknown`, and its mail result always `sent`. */
-function outcomeOf(status: string): Handover['outcome'] {
+function outcomeOf(status: string): ShareResult['outcome'] {
   return !isAndroid && (status === 'sent' || status === 'cancelled') ? status : 'opened';
 }
 
-async function openApp(probe: string, url: string): Promise<Handover | null> {
+async function openApp(probe: string, url: string): Promise<ShareResult | null> {
   if (!(await Linking.canOpenURL(probe))) return null;
   await Linking.openURL(url);
   return { outcome: 'opened', imageAttached: false };
@@ -49,7 +47,7 @@ const COMPOSERS: Record<CheckInChannel, Composer> = {
 };
 
 /** The words and the link matter most: a composer that refuses the image is tried again without it. */
-async function compose(message: Outgoing): Promise<Handover | null> {
+async function compose(message: Outgoing): Promise<ShareResult | null> {
   try {
     return await COMPOSERS[message.channel](message);
   } catch {
@@ -58,7 +56,7 @@ async function compose(message: Outgoing): Promise<Handover | null> {
 }
 
 /** On Android the sheet takes text or a file, never both. */
-async function openShareSheet({ text, subject, image }: Outgoing): Promise<Handover> {
+async function openShareSheet({ text, subject, image }: Outgoing): Promise<ShareResult> {
   const url = isAndroid ? null : image;
   const { action } = await Share.share({ title: subject, message: text, ...(url && { url }) }, { subject });
   return { outcome: action === Share.dismissedAction ? 'cancelled' : 'shared', imageAttached: url !== null };
@@ -71,7 +69,9 @@ export const sharing: Sharing = {
     return kept.uri;
   },
 
-  handOver: async (message) => {
+  discardImage: () => Promise.resolve(keptImage()).then((image) => void (image.exists && image.delete())),
+
+  share: async (message) => {
     const copied = await copyForFacebook(message);
     return { ...((await compose(message)) ?? (await openShareSheet(message))), copied };
   },
@@ -79,8 +79,3 @@ export const sharing: Sharing = {
   offerImage: (uri) => shareAsync(uri, { mimeType: IMAGE_TYPE, UTI: 'public.png' }),
   offerImageLabel: 'Share map image',
 };
-
-// It shows where the last user was.
-currentSession.listen((session) => {
-  if (session === null) inBackground(Promise.resolve(keptImage()).then((image) => image.exists && image.delete()));
-});

@@ -1,5 +1,5 @@
 import { copyForFacebook, facebookShareUrl } from './facebook';
-import { IMAGE_NAME, IMAGE_TYPE, type Handover, type Outgoing, type Sharing } from './types';
+import { IMAGE_NAME, IMAGE_TYPE, type ShareResult, type Outgoing, type Sharing } from './types';
 
 function follow(attributes: Partial<HTMLAnchorElement>): void {
   Object.assign(document.createElement('a'), { rel: 'noreferrer' }, attributes).click();
@@ -22,7 +22,7 @@ function linkFor({ channel, recipients, subject, text, link }: Outgoing): Partia
 }
 
 /** Null when this browser has no share sheet, or refuses to open it. */
-async function openShareSheet({ subject, text, image }: Outgoing): Promise<Handover | null> {
+async function openShareSheet({ subject, text, image }: Outgoing): Promise<ShareResult | null> {
   if (!('canShare' in navigator)) return null;
   try {
     const files = image ? [new File([await (await fetch(image)).blob()], IMAGE_NAME, { type: IMAGE_TYPE })] : [];
@@ -37,8 +37,9 @@ async function openShareSheet({ subject, text, image }: Outgoing): Promise<Hando
 
 export const sharing: Sharing = {
   keepImage: (uri) => Promise.resolve(uri),
+  discardImage: () => Promise.resolve(),
 
-  handOver: async (message) => {
+  share: async (message) => {
     const copied = await copyForFacebook(message);
     // A share sheet cannot be given recipients, and a link can.
     const shared = message.recipients.length === 0 ? await openShareSheet(message) : null;

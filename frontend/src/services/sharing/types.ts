@@ -10,7 +10,7 @@ export interface Outgoing {
   image: string | null;
 }
 
-export interface Handover {
+export interface ShareResult {
   outcome: 'sent' | 'opened' | 'shared' | 'cancelled';
   imageAttached: boolean;
   /** The text is on the clipboard, because the other app may drop it. */
@@ -20,7 +20,9 @@ export interface Handover {
 export interface Sharing {
   /** Puts a captured PNG where other apps may read it, and gives its new URI. */
   keepImage: (uri: string) => Promise<string>;
-  handOver: (message: Outgoing) => Promise<Handover>;
+  discardImage: () => Promise<void>;
+  /** Opens the channel's own app with the message, or else the share sheet. */
+  share: (message: Outgoing) => Promise<ShareResult>;
   /** For an image that the channel could not carry. */
   offerImage: (uri: string) => Promise<void>;
   offerImageLabel: string;

@@ -1,9 +1,10 @@
 import type { EventName, EventPayloads } from '@campus/domain/contract/events';
 import { SECOND } from '@campus/domain/rules/time';
 import { io, type Socket } from 'socket.io-client';
+import { createStore } from 'zustand/vanilla';
 import { serverUrl } from '@/config/env';
 import { inBackground } from '@/utils/inBackground';
-import { createSignal, createWatched, type Unsubscribe } from '@/utils/signal';
+import { createSignal, type Unsubscribe } from '@/utils/signal';
 import { api } from '../api/api';
 
 const RETRY_AFTER_REFUSAL_MS = 5 * SECOND;
@@ -11,7 +12,7 @@ const RETRY_AFTER_REFUSAL_MS = 5 * SECOND;
 const events = createSignal<{ name: EventName; payload: unknown }>();
 let socket: Socket | undefined;
 
-export const connection = createWatched<'connecting' | 'online' | 'offline'>('connecting');
+export const connection = createStore<'connecting' | 'online' | 'offline'>(() => 'connecting');
 
 export function onServerEvent<Name extends EventName>(
   name: Name,
@@ -26,7 +27,7 @@ export function openSocket(token: string): Unsubscribe {
   let retry: ReturnType<typeof setTimeout> | undefined;
 
   const onLost = (): void => {
-    connection.set('offline');
+    connection.setState('offline');
     if (opened.active) return;
     // The server turned us away, and Socket.IO will not retry that. If the session is over, this call ends it here too.
     inBackground(api('getMe'));
@@ -34,7 +35,7 @@ export function openSocket(token: string): Unsubscribe {
     retry = setTimeout(() => opened.connect(), RETRY_AFTER_REFUSAL_MS);
   };
 
-  opened.on('connect', () => connection.set('online'));
+  opened.on('connect', () => connection.setState('online'));
   opened.on('disconnect', onLost);
   opened.on('connect_error', onLost);
   opened.onAny((name: EventName, payload: unknown) => events.emit({ name, payload }));
@@ -44,13 +45,13 @@ export function openSocket(token: string): Unsubscribe {
     clearTimeout(retry);
     opened.off().disconnect();
     socket = undefined;
-    connection.set('connecting');
+    connection.setState('connecting');
   };
 }
 
 /** Skips the back-off when there is reason to think that the network is back. */
 export function reconnectNow(): void {
-  if (socket && connection.get() === 'offline') socket.disconnect().connect();
+  if (socket && connection.getState() === 'offline') socket.disconnect().connect();
 }
 
 /** A socket can look open for most of a minute after its network has gone. */

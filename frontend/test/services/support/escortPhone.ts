@@ -78,6 +78,9 @@ function installSystem(appState) {
         },
       },
     },
+    '@/services/media/photoFiles': { photoFiles: () => ({ erase: async () => {} }) },
+    '@/services/sharing/sharing': { sharing: { discardImage: async () => {} } },
+    '@/services/storage/cacheStore': { cacheStore: { clear: async () => {} } },
     '@/services/notifications/notifier': {
       notifier: {
         show: async (notice, afterMs) => void phone.notifications.push({ ...notice, afterMs }),
@@ -122,6 +125,7 @@ export async function createEscortPhone(server, { token, user }) {
     vi.resetModules();
     installSystem(appState);
     await import('@/services/escort/trackingTask');
+    (await import('@/services/session/lifecycle')).followSessions();
     phone.app = {
       ...(await import('@/services/escort/walkerActions')),
       ...(await import('@/services/escort/walkStore')),

@@ -9,8 +9,8 @@ import { Card } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { Loaded } from '@/components/common/States';
 import { DESK_NAMES, joinFacts } from '@/components/reports/wording';
-import { useAddSuggestedCategories } from '@/hooks/useAdmin';
-import { useCategories } from '@/hooks/useCategories';
+import { useAddSuggestedCategories } from '@/hooks/organizations/useAdmin';
+import { useCategories } from '@/hooks/organizations/useCategories';
 import { countOf } from '@/utils/format';
 import { CategorySheet } from './CategorySheet';
 

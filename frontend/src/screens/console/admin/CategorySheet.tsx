@@ -13,7 +13,7 @@ import { FormField } from '@/components/common/Field';
 import { SwitchRow } from '@/components/common/ListRow';
 import { Sheet } from '@/components/common/Sheet';
 import { DESK_NAMES } from '@/components/reports/wording';
-import { useSaveCategory } from '@/hooks/useAdmin';
+import { useSaveCategory } from '@/hooks/organizations/useAdmin';
 
 /** One phrase a line. A fault in any of them is shown on the one field that holds them all. */
 const phraseLines = z.string().transform((text, context) => {

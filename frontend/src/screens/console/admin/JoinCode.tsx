@@ -7,8 +7,8 @@ import { Card } from '@/components/common/Card';
 import { Row } from '@/components/common/Layout';
 import { SectionLabel } from '@/components/common/ListRow';
 import { ConfirmSheet } from '@/components/common/Sheet';
-import { useReplaceJoinCode } from '@/hooks/useAdmin';
-import { useOrg } from '@/hooks/useOrgs';
+import { useReplaceJoinCode } from '@/hooks/organizations/useAdmin';
+import { useOrg } from '@/hooks/organizations/useOrgs';
 import { inBackground } from '@/utils/inBackground';
 
 export function JoinCode(): ReactElement {

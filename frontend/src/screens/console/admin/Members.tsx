@@ -12,7 +12,7 @@ import { PagedList } from '@/components/common/PagedList';
 import { ConfirmSheet, Sheet } from '@/components/common/Sheet';
 import { EmptyState } from '@/components/common/States';
 import { SearchField } from '@/components/console/SearchField';
-import { useChangeRole, useMembers, useRemoveMember } from '@/hooks/useMembers';
+import { useChangeRole, useMembers, useRemoveMember } from '@/hooks/organizations/useMembers';
 import { space } from '@/theme';
 
 const ROLE_WORDS: Record<Role, { label: string; can: string }> = {

@@ -10,8 +10,8 @@ import { Callout, ErrorCallout } from '@/components/common/Callout';
 import { Card } from '@/components/common/Card';
 import { FormField } from '@/components/common/Field';
 import { SwitchRow } from '@/components/common/ListRow';
-import { useChangeOrg } from '@/hooks/useAdmin';
-import { useOrg } from '@/hooks/useOrgs';
+import { useChangeOrg } from '@/hooks/organizations/useAdmin';
+import { useOrg } from '@/hooks/organizations/useOrgs';
 
 const phoneOrNone = z
   .string()

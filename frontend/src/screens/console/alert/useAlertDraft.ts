@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { useAccount } from '@/hooks/useAccount';
-import { useOrg } from '@/hooks/useOrgs';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useOrg } from '@/hooks/organizations/useOrgs';
 import { newClientId } from '@/utils/ids';
 import { alertForm, EMPTY_FORM, type AlertForm } from './alertForm';
 

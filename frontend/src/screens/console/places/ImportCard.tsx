@@ -6,7 +6,7 @@ import { Card } from '@/components/common/Card';
 import { Callout, ErrorCallout } from '@/components/common/Callout';
 import { AppText } from '@/components/common/AppText';
 import { formatPoint } from '@/components/map/formatPoint';
-import { useImportPlaces } from '@/hooks/usePlaces';
+import { useImportPlaces } from '@/hooks/places/usePlaces';
 import type { PickedDocument } from '@/services/files/pickDocument';
 import { countOf } from '@/utils/format';
 

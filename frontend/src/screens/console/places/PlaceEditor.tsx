@@ -8,8 +8,8 @@ import { ConfirmSheet } from '@/components/common/Sheet';
 import { AppText } from '@/components/common/AppText';
 import { Field } from '@/components/common/Field';
 import { formatPoint } from '@/components/map/formatPoint';
-import { useRemovePlace, useSavePlace } from '@/hooks/usePlaces';
-import { usePosition } from '@/hooks/usePosition';
+import { useRemovePlace, useSavePlace } from '@/hooks/places/usePlaces';
+import { usePosition } from '@/hooks/device/usePosition';
 import { type PlaceDraft, readDraft } from './placeDraft';
 
 interface Props {

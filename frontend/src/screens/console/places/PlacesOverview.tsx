@@ -5,7 +5,7 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Callout, ErrorCallout } from '@/components/common/Callout';
 import { AppText } from '@/components/common/AppText';
-import { useImportPlaces, usePlaces } from '@/hooks/usePlaces';
+import { useImportPlaces, usePlaces } from '@/hooks/places/usePlaces';
 import { pickDocument, type PickedDocument } from '@/services/files/pickDocument';
 import { countOf, messageOf } from '@/utils/format';
 

@@ -1,7 +1,7 @@
 import type { LatLon } from '@campus/domain/rules/geo';
 import { newPlace, type Place } from '@campus/domain/schemas/place';
 import { formatPoint } from '@/components/map/formatPoint';
-import type { PlaceFields } from '@/hooks/usePlaces';
+import type { PlaceFields } from '@/hooks/places/usePlaces';
 
 /** A place as it is being typed. `place` is the stored one, unless this is new. */
 export interface PlaceDraft {

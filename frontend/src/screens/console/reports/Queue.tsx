@@ -8,11 +8,11 @@ import { PagedList } from '@/components/common/PagedList';
 import { EmptyState } from '@/components/common/States';
 import { OPEN_REPORTS, QueueFilters } from '@/components/console/QueueFilters';
 import { ReportCard } from '@/components/reports/ReportCard';
-import { useCategories } from '@/hooks/useCategories';
-import { useNow } from '@/hooks/useNow';
-import { useOrg } from '@/hooks/useOrgs';
-import { useAnsweredAfterResolving, useQueue } from '@/hooks/useReports';
-import { useShortcuts } from '@/hooks/useShortcuts';
+import { useCategories } from '@/hooks/organizations/useCategories';
+import { useNow } from '@/hooks/device/useNow';
+import { useOrg } from '@/hooks/organizations/useOrgs';
+import { useAnsweredAfterResolving, useQueue } from '@/hooks/reports/useReports';
+import { useShortcuts } from '@/hooks/device/useShortcuts';
 
 interface Props {
   selectedId: string | undefined;

@@ -8,8 +8,8 @@ import { ErrorCallout } from '@/components/common/Callout';
 import { Row, Stack } from '@/components/common/Layout';
 import { ConfirmSheet } from '@/components/common/Sheet';
 import { DESK_NAMES } from '@/components/reports/wording';
-import { useChangeStatus, useHandOver } from '@/hooks/useReports';
-import { useShortcuts } from '@/hooks/useShortcuts';
+import { useChangeStatus, useHandOver } from '@/hooks/reports/useReports';
+import { useShortcuts } from '@/hooks/device/useShortcuts';
 import { space } from '@/theme';
 
 const ADVANCE_LABELS: Record<ReportStatus, string> = {

@@ -1,0 +1,33 @@
+import { worksAt, type Destination } from '@campus/domain/rules/access';
+import { DESK_PRESENCE_TTL_MS } from '@campus/domain/rules/delivery';
+import type { deskPresence } from '@campus/domain/schemas/organization';
+import type * as z from 'zod';
+import { rolesPresent, savePresence } from '../../repository/deskPresence';
+import { requireMembership } from './access';
+import type { Caller, Context } from '../context';
+
+export async function getDeskStaffing(
+  { db, clock }: Context,
+  caller: Caller,
+  orgId: string,
+): Promise<Record<Destination, boolean>> {
+  await requireMembership(db, caller, orgId);
+  const roles = await rolesPresent(db, orgId, clock.now());
+  const staffed = (desk: Destination): boolean => roles.some((role) => worksAt(role, desk));
+  return { security: staffed('security'), facilities: staffed('facilities') };
+}
+
+export async function setDeskPresence(
+  { db, clock }: Context,
+  caller: Caller,
+  orgId: string,
+  { consoleId, visible }: z.output<typeof deskPresence>,
+): Promise<void> {
+  await requireMembership(db, caller, orgId, 'staff');
+  await savePresence(db, {
+    orgId,
+    sessionId: caller.sessionId,
+    consoleId,
+    expiresAt: visible ? clock.now() + DESK_PRESENCE_TTL_MS : 0,
+  });
+}

@@ -1,0 +1,125 @@
+import { Refusal } from '@campus/domain/contract/errors';
+import type { Destination } from '@campus/domain/rules/access';
+import { ESCALATE_AFTER_MS } from '@campus/domain/rules/delivery';
+import { isBlank } from '@campus/domain/rules/text';
+import type { NewReport, ReportDetail } from '@campus/domain/schemas/report';
+import { flag, type Db, type PhotoRow, type ReportRow } from '../../database/tables';
+import { newId } from '../../gateways/secrets';
+import { findCategory } from '../../repository/categories';
+import type { MemberOrg } from '../../repository/orgs';
+import { findSentReport, insertReport, type ReportFields } from '../../repository/reports';
+import { requireMembership } from '../organizations/access';
+import { addressAt } from '../places/addresses';
+import type { Caller, Context } from '../context';
+import { takeUpload } from './photos';
+import { openReport, accessTo, reportAnnouncer } from './reportAccess';
+import { reportDetail, reportView } from './reportViews';
+
+type Position = Pick<ReportRow, 'lat' | 'lon' | 'address' | 'accuracyM' | 'locationSource' | 'locatedAt'>;
+type PositionInput = Pick<NewReport, 'lat' | 'lon' | 'accuracyM' | 'locationSource' | 'locatedAgoMs' | 'writtenAgoMs'>;
+
+export const NO_POSITION: Position = {
+  lat: null,
+  lon: null,
+  address: null,
+  accuracyM: null,
+  locationSource: null,
+  locatedAt: null,
+};
+
+export async function positionOf(
+  db: Db,
+  org: MemberOrg,
+  { lat, lon, ...input }: PositionInput,
+  now: number,
+): Promise<Position> {
+  if (lat == null || lon == null) return NO_POSITION;
+  return {
+    lat,
+    lon,
+    address: await addressAt(db, org, { lat, lon }),
+    accuracyM: input.accuracyM ?? null,
+    locationSource: input.locationSource ?? 'gps',
+    locatedAt: now - (input.locatedAgoMs ?? input.writtenAgoMs ?? 0),
+  };
+}
+
+/** When staff are mailed about a report that starts waiting at this desk now. */
+export function escalationTime(desk: Destination, now: number): number | null {
+  return desk === 'security' ? now + ESCALATE_AFTER_MS : null;
+}
+
+async function acceptReport(context: Context, caller: Caller, org: MemberOrg, input: NewReport): Promise<ReportDetail> {
+  const { db, clock, throttle } = context;
+  await throttle.spend('reports', caller.id);
+  const category = await findCategory(db, input.categoryId);
+  if (category?.orgId !== org.id) throw new Refusal('unknown_category');
+  if (input.anonymous && !org.allowAnonymous) throw new Refusal('anonymous_off');
+
+  const now = clock.now();
+  const fileRefs = [...new Set(input.fileRefs)];
+  const destination = input.destination ?? category.defaultDestination;
+  const report: ReportFields = {
+    id: newId(),
+    orgId: org.id,
+    reporterId: caller.id,
+    clientId: input.clientId,
+    anonymous: flag(input.anonymous),
+    categoryId: category.id,
+    destination,
+    status: 'submitted',
+    text: isBlank(input.text) ? '' : (input.text ?? ''),
+    ...(await positionOf(db, org, input, now)),
+    locationNote: input.locationNote?.trim() || null,
+    locationOff: flag(input.locationOff && input.lat == null),
+    expectedPhotos: Math.max(input.expectedPhotos ?? 0, fileRefs.length),
+    seenAt: null,
+    unreadByReporter: 0,
+    unreadByStaff: 0,
+    escalateAt: escalationTime(destination, now),
+    writtenAt: now - (input.writtenAgoMs ?? 0),
+    createdAt: now,
+    updatedAt: now,
+  };
+
+  const photos: PhotoRow[] = [];
+  const store = async (tx: Db): Promise<void> => {
+    if (!(await insertReport(tx, report))) throw new Refusal('conflict');
+    for (const [position, id] of fileRefs.entries()) {
+      photos.push(
+        await takeUpload(tx, {
+          id,
+          orgId: org.id,
+          uploaderId: caller.id,
+          reportId: report.id,
+          messageId: null,
+          position,
+        }),
+      );
+    }
+  };
+  await (fileRefs.length > 0 ? db.transaction().execute(store) : store(db));
+
+  reportAnnouncer(context, report, caller.id)('report:new', { destination });
+  const named = { ...report, categoryName: category.name, reporterName: caller.displayName };
+  return { ...reportView(accessTo(named, caller, org.role), photos), history: [] };
+}
+
+export async function createReport(
+  context: Context,
+  caller: Caller,
+  orgId: string,
+  input: NewReport,
+): Promise<ReportDetail> {
+  const { db } = context;
+  const org = await requireMembership(db, caller, orgId);
+  try {
+    return await acceptReport(context, caller, org, input);
+  } catch (error) {
+    // A repeat gets the first report, whatever would be wrong with it as a new one.
+    const first = error instanceof Refusal ? await findSentReport(db, caller.id, input.clientId) : undefined;
+    if (!first) throw error;
+    if (first.status === 'withdrawn') throw new Refusal('already_withdrawn');
+    return reportDetail(db, await openReport(db, caller, first.id));
+  }
+}

@@ -1,0 +1,94 @@
+import { DELETED_USER_NAME, HIDDEN_REPORTER_NAME } from '@campus/domain/rules/access';
+import type { Message, Photo, Report, ReportChange, ReportDetail } from '@campus/domain/schemas/report';
+import type { Db, PhotoRow } from '../../database/tables';
+import type { NamedMessage } from '../../repository/messages';
+import { photosOfReports } from '../../repository/photos';
+import { changesOf, type NamedChange } from '../../repository/reports';
+import { iso } from '../instants';
+import type { ReportAccess } from './reportAccess';
+
+function photoView({ id, reportId, messageId, width, height }: PhotoRow): Photo {
+  return { id, fileRef: id, reportId, messageId, width, height };
+}
+
+/** The one place that decides what is shown of a reporter. A hidden one looks the same after the account is deleted. */
+function reporterOf({ report, mine, atDesk }: ReportAccess): { id: string | null; name: string } {
+  if (report.anonymous || report.status === 'withdrawn')
+    return { id: mine && !atDesk ? report.reporterId : null, name: HIDDEN_REPORTER_NAME };
+  return { id: report.reporterId, name: report.reporterName ?? DELETED_USER_NAME };
+}
+
+export function ownPhotos(reportId: string, photos: PhotoRow[]): PhotoRow[] {
+  return photos.filter((photo) => photo.reportId === reportId && photo.messageId === null);
+}
+
+export function reportView(access: ReportAccess, photos: PhotoRow[]): Report {
+  const { report, mine } = access;
+  const { id, orgId, clientId, categoryId, categoryName, destination, text, status } = report;
+  const { lat, lon, address, accuracyM, locationSource, locationNote, expectedPhotos } = report;
+  const reporter = reporterOf(access);
+  return {
+    id,
+    orgId,
+    clientId,
+    reporterId: reporter.id,
+    reporterName: reporter.name,
+    mine,
+    anonymous: report.anonymous === 1,
+    categoryId,
+    categoryName,
+    destination,
+    text,
+    lat,
+    lon,
+    address,
+    accuracyM,
+    locationSource,
+    locatedAt: iso(report.locatedAt),
+    locationNote,
+    locationOff: report.locationOff === 1,
+    status: status === 'withdrawn' ? 'closed' : status,
+    withdrawn: status === 'withdrawn',
+    photos: ownPhotos(id, photos).map(photoView),
+    expectedPhotos,
+    seenAt: iso(report.seenAt),
+    unreadByReporter: report.unreadByReporter === 1,
+    unreadByStaff: report.unreadByStaff === 1,
+    writtenAt: iso(report.writtenAt),
+    createdAt: iso(report.createdAt),
+    updatedAt: iso(report.updatedAt),
+  };
+}
+
+function changeViews({ id, byName, createdAt, status, destination }: NamedChange): ReportChange[] {
+  const made = { id, byName: byName ?? DELETED_USER_NAME, createdAt: iso(createdAt) };
+  if (status) return [{ ...made, kind: 'status', status }];
+  return destination ? [{ ...made, kind: 'handover', destination }] : [];
+}
+
+export async function reportDetail(db: Db, access: ReportAccess): Promise<ReportDetail> {
+  const { id } = access.report;
+  return {
+    ...reportView(access, await photosOfReports(db, [id])),
+    history: (await changesOf(db, id)).flatMap(changeViews),
+  };
+}
+
+export function messageView(access: ReportAccess, message: NamedMessage, photos: PhotoRow[]): Message {
+  const { id, reportId, authorRole, text } = message;
+  const author =
+    authorRole === 'reporter'
+      ? reporterOf(access)
+      : { id: message.authorId, name: message.authorName ?? DELETED_USER_NAME };
+  const photo = photos.find(({ messageId }) => messageId === id);
+  return {
+    id,
+    reportId,
+    authorId: author.id,
+    authorName: author.name,
+    authorRole,
+    text,
+    photo: photo ? photoView(photo) : null,
+    createdAt: iso(message.createdAt),
+  };
+}

@@ -1,0 +1,97 @@
+import { LIMITS } from '@campus/domain/rules/limits';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { draftsOf, emptyDraft, isFresh, isWorthResuming, type Draft } from '@/services/drafts/draft';
+import { recoverPicked } from '@/services/media/gallery';
+import { photoFiles } from '@/services/media/photoFiles';
+import { exclusive } from '@/services/storage/exclusive';
+import { newClientId } from '@/utils/ids';
+import { inBackground } from '@/utils/inBackground';
+import { useAccount } from '../account/useAccount';
+import { useOrg } from '../organizations/useOrgs';
+
+export interface ReportDraft {
+  draft: Draft;
+  /** An older draft, which never fills the form unasked. */
+  offered: Draft | undefined;
+  problem: string | undefined;
+  edit: (change: Partial<Draft>) => void;
+  addPhotos: (uris: string[]) => void;
+  removePhoto: (name: string) => void;
+  resume: (older: Draft) => void;
+  discard: (older: Draft) => void;
+  /** Removes the stored draft and leaves its photos, which the queue now holds. */
+  forgetSent: () => void;
+}
+
+const CANNOT_SAVE = 'This device could not save your draft. It may be out of space.';
+const TOO_MANY_PHOTOS = `A report can have at most ${LIMITS.photosPerReport} photos. The rest were left out.`;
+
+/** The form's contents, written to disk at every change. */
+export function useReportDraft(): ReportDraft {
+  const userId = useAccount().user.id;
+  const orgId = useOrg().id;
+  const { drafts, files } = useMemo(() => ({ drafts: draftsOf(userId), files: photoFiles(userId) }), [userId]);
+  const [draft, setDraft] = useState(() => emptyDraft(orgId));
+  const [others, setOthers] = useState<Draft[]>([]);
+  const [problem, setProblem] = useState<string>();
+  // Pickers and cameras answer long after the render that opened them.
+  const latest = useRef(draft);
+
+  const inTurn = (work: () => Promise<void>): void =>
+    void exclusive(`drafts/${userId}`, work).catch(() => setProblem(CANNOT_SAVE));
+
+  function edit(change: Partial<Draft>): void {
+    const next = { ...latest.current, ...change, editedAt: Date.now() };
+    latest.current = next;
+    setDraft(next);
+    setProblem(undefined);
+    inTurn(() => drafts.set(next.id, next));
+  }
+
+  function addPhotos(uris: string[]): void {
+    const room = LIMITS.photosPerReport - latest.current.photoNames.length;
+    const names = uris.slice(0, room).map((uri) => {
+      const name = newClientId();
+      files.keep(name, uri).catch(() => setProblem(CANNOT_SAVE));
+      return name;
+    });
+    if (names.length > 0) edit({ photoNames: [...latest.current.photoNames, ...names] });
+    if (uris.length > room) setProblem(TOO_MANY_PHOTOS);
+  }
+
+  function discard(older: Draft): void {
+    setOthers((list) => list.filter(({ id }) => id !== older.id));
+    inTurn(() => drafts.remove(older.id));
+    inBackground(Promise.all(older.photoNames.map(files.remove)));
+  }
+
+  const restore = useEffectEvent(async () => {
+    const stored = (await drafts.all()).filter((one) => one.orgId === orgId && one.id !== latest.current.id);
+    stored.sort((a, b) => b.editedAt - a.editedAt);
+    const untouched = latest.current.editedAt === 0;
+    const fresh = untouched && stored[0] && isFresh(stored[0]) ? stored.shift() : undefined;
+    if (fresh) setDraft((latest.current = fresh));
+    setOthers(stored);
+    stored.filter((one) => !isWorthResuming(one)).forEach(discard);
+    addPhotos(await recoverPicked());
+  });
+  useEffect(() => inBackground(exclusive(`drafts/${userId}`, () => restore())), [userId]);
+
+  return {
+    draft,
+    offered: others[0],
+    problem,
+    edit,
+    addPhotos,
+    discard,
+    removePhoto: (name) => {
+      edit({ photoNames: latest.current.photoNames.filter((other) => other !== name) });
+      inBackground(files.remove(name));
+    },
+    resume: (older) => {
+      setOthers([...others.filter(({ id }) => id !== older.id), ...[latest.current].filter(isWorthResuming)]);
+      edit(older);
+    },
+    forgetSent: () => inTurn(() => drafts.remove(latest.current.id)),
+  };
+}

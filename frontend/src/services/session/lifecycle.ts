@@ -1,0 +1,30 @@
+import { inBackground } from '@/utils/inBackground';
+import type { Unsubscribe } from '@/utils/signal';
+import { syncTracking } from '../escort/walkState';
+import { forgetWalk } from '../escort/walkStore';
+import { notifier } from '../notifications/notifier';
+import { closeOutbox } from '../outbox/deviceOutbox';
+import { discardReplies } from '../reports/replies';
+import { sharing } from '../sharing/sharing';
+import { cacheStore } from '../storage/cacheStore';
+import { currentSession } from './credentials';
+
+/** All of sign-out's clean-up. The next user of this device must find nothing of the last one's. */
+function cleanUp(userId: string | undefined): void {
+  closeOutbox();
+  forgetWalk();
+  inBackground(syncTracking());
+  inBackground(cacheStore.clear());
+  inBackground(notifier.cancelAll());
+  inBackground(sharing.discardImage());
+  if (userId) inBackground(discardReplies(userId));
+}
+
+/** Cleans up whenever a session ends, by sign-out or by the server's refusal. The entry file starts it. */
+export function followSessions(): Unsubscribe {
+  return currentSession.subscribe((session, before) => {
+    if (!session) cleanUp(before?.user.id);
+    // Reply photos that the last run left behind.
+    else if (!before) inBackground(discardReplies(session.user.id));
+  });
+}
