@@ -1,7 +1,6 @@
 import type { Page } from '@campus/domain/schemas/common';
 import type { CategoryRow, Db } from '../database/tables';
 import { fetchPage, POSITION_THEN_ID, type Order, type PageRequest } from './paging';
-import { precompiled } from './precompiled';
 
 const OLDEST_FIRST: Order = { by: ['categories.position', 'categories.id'], cursor: POSITION_THEN_ID };
 
@@ -17,10 +16,8 @@ export function pageCategories(db: Db, orgId: string, page: PageRequest): Promis
   return fetchPage(categoriesOf(db, orgId), OLDEST_FIRST, page);
 }
 
-const categoriesWithId = precompiled((db, id: string) => db.selectFrom('categories').selectAll().where('id', '=', id));
-
-export async function findCategory(db: Db, id: string): Promise<CategoryRow | undefined> {
-  return (await categoriesWithId(db, id))[0];
+export function findCategory(db: Db, id: string): Promise<CategoryRow | undefined> {
+  return db.selectFrom('categories').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
 export async function saveCategory(db: Db, category: CategoryRow): Promise<void> {

@@ -1,7 +1,6 @@
 import type { Page } from '@campus/domain/schemas/common';
 import type { Db, EscortRow, PointRow } from '../database/tables';
 import { fetchPage, NUMBER_THEN_ID, TWO_NUMBERS, type Order, type PageRequest } from './paging';
-import { precompiled } from './precompiled';
 
 export type NamedEscort = EscortRow & { userName: string | null; acknowledgedBy: string | null };
 
@@ -29,9 +28,9 @@ export function findStartedEscort(db: Db, userId: string, clientId: string): Pro
   return escorts(db).where('userId', '=', userId).where('clientId', '=', clientId).executeTakeFirst();
 }
 
-export const runningEscortsOf: (db: Db, userId: string) => Promise<NamedEscort[]> = precompiled((db, userId: string) =>
-  escorts(db).where('userId', '=', userId).where('endedAt', 'is', null),
-);
+export function runningEscortsOf(db: Db, userId: string): Promise<NamedEscort[]> {
+  return escorts(db).where('userId', '=', userId).where('endedAt', 'is', null).execute();
+}
 
 export function pageOwnEscorts(db: Db, orgId: string, userId: string, page: PageRequest): Promise<Page<NamedEscort>> {
   return fetchPage(escorts(db).where('userId', '=', userId).where('orgId', '=', orgId), NEWEST_FIRST, page);

@@ -4,7 +4,6 @@ import type { Page } from '@campus/domain/schemas/common';
 import type { Member } from '@campus/domain/schemas/organization';
 import type { Db, UserRow } from '../database/tables';
 import { contains, fetchPage, mapPage, searchWords, TEXT_THEN_ID, type Order, type PageRequest } from './paging';
-import { precompiled } from './precompiled';
 
 export interface Membership {
   orgId: string;
@@ -41,9 +40,9 @@ export async function pageMembers(db: Db, orgId: string, request: PageRequest & 
   return mapPage(page, ({ userId, role, displayName, email }) => ({ userId, orgId, role, displayName, email }));
 }
 
-export const membershipsOf: (db: Db, userId: string) => Promise<Membership[]> = precompiled((db, userId: string) =>
-  db.selectFrom('memberships').select(['orgId', 'role']).where('userId', '=', userId).orderBy('orgId'),
-);
+export function membershipsOf(db: Db, userId: string): Promise<Membership[]> {
+  return db.selectFrom('memberships').select(['orgId', 'role']).where('userId', '=', userId).orderBy('orgId').execute();
+}
 
 /** Someone who is already a member keeps their role. */
 export async function insertMember(

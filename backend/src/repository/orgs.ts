@@ -2,7 +2,6 @@ import type { Role } from '@campus/domain/rules/access';
 import type { Page } from '@campus/domain/schemas/common';
 import type { Db, OrgRow } from '../database/tables';
 import { fetchPage, NUMBER_THEN_ID, type Order, type PageRequest } from './paging';
-import { precompiled } from './precompiled';
 
 export type MemberOrg = OrgRow & { role: Role };
 
@@ -17,12 +16,8 @@ function orgsOf(db: Db, userId: string) {
     .where('memberships.userId', '=', userId);
 }
 
-const memberOrgs = precompiled((db, userId: string, orgId: string) =>
-  orgsOf(db, userId).where('memberships.orgId', '=', orgId),
-);
-
-export async function findMemberOrg(db: Db, userId: string, orgId: string): Promise<MemberOrg | undefined> {
-  return (await memberOrgs(db, userId, orgId))[0];
+export function findMemberOrg(db: Db, userId: string, orgId: string): Promise<MemberOrg | undefined> {
+  return orgsOf(db, userId).where('memberships.orgId', '=', orgId).executeTakeFirst();
 }
 
 export function pageMemberOrgs(db: Db, userId: string, page: PageRequest): Promise<Page<MemberOrg>> {

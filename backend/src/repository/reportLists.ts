@@ -4,7 +4,6 @@ import type { Page } from '@campus/domain/schemas/common';
 import { sql } from 'kysely';
 import type { Db, StoredStatus } from '../database/tables';
 import { contains, fetchPage, NUMBER_THEN_ID, seek, type Order, type PageRequest } from './paging';
-import { precompiled } from './precompiled';
 
 export interface ReportSelection {
   orgId: string;
@@ -58,22 +57,17 @@ export function pageQueue(db: Db, selection: ReportSelection, page: PageRequest)
   return fetchPage(db.selectFrom(merged).selectAll(), QUEUE, { limit: page.limit });
 }
 
-const reportCount = (db: Db, orgId: string) =>
-  db.selectFrom('reports').select(db.fn.countAll<number>().as('count')).where('orgId', '=', orgId);
-const ownOpenCount = precompiled((db, orgId: string, userId: string) =>
-  reportCount(db, orgId).where('reporterId', '=', userId).where('status', 'in', OPEN_STATUSES),
-);
-
 export async function tallyReports(
   db: Db,
   orgId: string,
   userId: string,
   desks: readonly Destination[],
 ): Promise<{ mineOpen: number; waiting: number; unread: number }> {
-  const mineOpen = (await ownOpenCount(db, orgId, userId))[0]?.count ?? 0;
+  const all = db.selectFrom('reports').select(db.fn.countAll<number>().as('count')).where('orgId', '=', orgId);
+  const count = async (query: typeof all): Promise<number> => (await query.executeTakeFirstOrThrow()).count;
+  const mineOpen = await count(all.where('reporterId', '=', userId).where('status', 'in', OPEN_STATUSES));
   if (desks.length === 0) return { mineOpen, waiting: 0, unread: 0 };
-  const atDesks = reportCount(db, orgId).where('destination', 'in', desks);
-  const count = async (query: typeof atDesks): Promise<number> => (await query.executeTakeFirstOrThrow()).count;
+  const atDesks = all.where('destination', 'in', desks);
   const taken = REPORT_STATUSES.filter((status) => status !== 'submitted');
   return {
     mineOpen,

@@ -1,6 +1,5 @@
 import { foldForSearch } from '@campus/domain/rules/text';
 import type { Db, ReportChangeRow, ReportRow } from '../database/tables';
-import { sharedCommit } from './sharedCommit';
 
 export type ReportFields = Omit<ReportRow, 'queueRank' | 'search'>;
 export type NamedReport = ReportFields & { categoryName: string; reporterName: string | null };
@@ -48,14 +47,14 @@ export function waitingReportsOf(db: Db, reporterId: string): Promise<{ id: stri
 }
 
 /** False if this reporter has already used the `clientId`. */
-export const insertReport = sharedCommit((db, reports: ReportFields[]) =>
-  db
+export async function insertReport(db: Db, report: ReportFields): Promise<boolean> {
+  const { numInsertedOrUpdatedRows } = await db
     .insertInto('reports')
-    .values(reports.map((report) => ({ ...report, ...derived(report) })))
+    .values({ ...report, ...derived(report) })
     .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .execute(),
-);
+    .executeTakeFirstOrThrow();
+  return numInsertedOrUpdatedRows === 1n;
+}
 
 /** The report must be locked. Returns it as changed. */
 export async function saveReport(tx: Db, report: NamedReport, change: Partial<ReportFields>): Promise<NamedReport> {

@@ -1,21 +1,17 @@
 import type { Db, Tables, UserRow } from '../database/tables';
-import { precompiled } from './precompiled';
 
 export async function insertSession(db: Db, session: Tables['sessions']): Promise<void> {
   await db.insertInto('sessions').values(session).execute();
 }
 
-const sessionUsers = precompiled((db, id: string) =>
-  db
+export function findSessionUser(db: Db, id: string): Promise<(UserRow & { expiresAt: number }) | undefined> {
+  return db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .selectAll('users')
     .select('sessions.expiresAt')
-    .where('sessions.id', '=', id),
-);
-
-export async function findSessionUser(db: Db, id: string): Promise<(UserRow & { expiresAt: number }) | undefined> {
-  return (await sessionUsers(db, id))[0];
+    .where('sessions.id', '=', id)
+    .executeTakeFirst();
 }
 
 export async function extendSession(db: Db, id: string, expiresAt: number): Promise<void> {
