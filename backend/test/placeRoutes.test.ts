@@ -31,6 +31,29 @@ test('a dry run previews, an import applies, and a second one adds nothing', asy
   expect(await stored()).toEqual({ names: ['Library', 'Gym'], version: 1 });
 });
 
+test('an outline that is stored with another point inside it is not imported again', async () => {
+  const { send, stored, admin, params } = await importer();
+  const ring = [
+    [0, 0],
+    [9, 0],
+    [9, 1],
+    [1, 1],
+    [1, 9],
+    [0, 9],
+    [0, 0],
+  ].map(([x, y]) => [-123 + x / 1e4, 49 + y / 1e4]);
+  const file = JSON.stringify({
+    type: 'Feature',
+    properties: { name: 'Hall' },
+    geometry: { type: 'Polygon', coordinates: [ring] },
+  });
+  await send(file);
+  const [{ id }] = (await admin.call('listPlaces', { params })).items;
+  await admin.call('updatePlace', { params: { id }, body: { lat: 49.0005, lon: -122.99995 } });
+  expect((await send(file)).body).toMatchObject({ added: 0, unchanged: 1 });
+  expect((await stored()).names).toEqual(['Hall']);
+});
+
 test('imports at once add each place once, and a namesake elsewhere is another place', async () => {
   const { send, stored } = await importer();
   const answers = await Promise.all([send(CSV), send(CSV), send(CSV)]);

@@ -23,10 +23,13 @@ const alreadyThere = (): Refusal =>
 async function missingRows(db: Db, orgId: string, spots: (Spot & { outline?: string | null })[]): Promise<PlaceRow[]> {
   const present = await store.placePoints(db, orgId);
   const known = new Set(present.map(identity));
+  // An outline's point is worked out at import, so it may differ from the one stored for the same outline.
+  const outlined = spots.some(({ outline }) => outline) ? await store.allPlaces(db, orgId) : [];
+  const knownShapes = new Set(outlined.map(({ name, outline }) => `${outline} ${name}`));
   const first = present.reduce((last, { position }) => Math.max(last, position), 0) + 1;
   const rows: PlaceRow[] = [];
   for (const { outline, ...spot } of spots) {
-    if (known.has(identity(spot))) continue;
+    if (known.has(identity(spot)) || (outline && knownShapes.has(`${outline} ${spot.name}`))) continue;
     known.add(identity(spot));
     rows.push({
       ...spot,

@@ -1,7 +1,7 @@
-import type { LatLon } from '@campus/domain/rules/geo';
+import type { Bounds, LatLon } from '@campus/domain/rules/geo';
 import { type ReactElement, type Ref, useCallback, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { type Bounds, boundsAround, campusBounds } from './bounds';
+import { boundsAround, campusBounds } from './bounds';
 import { MapButton } from './MapButton';
 import { MapNotice } from './MapNotice';
 import { MapSurface, usesSystemMap } from './MapSurface';

@@ -1,14 +1,6 @@
-import { type LatLon, metresBetween } from '@campus/domain/rules/geo';
+import { boundsOf, metresBetween, type Bounds, type LatLon } from '@campus/domain/rules/geo';
 import type { Place } from '@campus/domain/schemas/place';
 
-export interface Bounds {
-  south: number;
-  west: number;
-  north: number;
-  east: number;
-}
-
-const METRES_PER_DEGREE = 111_320;
 /** Around a lone point: enough to see its building and the neighbours. */
 const LEAST_RADIUS_M = 60;
 const WIDEST_RADIUS_M = 1500;
@@ -20,12 +12,11 @@ export function boundsAround(points: readonly (LatLon & { accuracyM?: number | n
   if (points.length === 0) return null;
   const box = { south: 90, west: 180, north: -90, east: -180 };
   for (const { lat, lon, accuracyM } of points) {
-    const height = Math.min(Math.max(accuracyM ?? 0, LEAST_RADIUS_M), WIDEST_RADIUS_M) / METRES_PER_DEGREE;
-    const width = height / Math.max(Math.cos((lat * Math.PI) / 180), 0.05);
-    box.south = Math.max(Math.min(box.south, lat - height), -90);
-    box.north = Math.min(Math.max(box.north, lat + height), 90);
-    box.west = Math.min(box.west, lon - width);
-    box.east = Math.max(box.east, lon + width);
+    const around = boundsOf({ lat, lon }, Math.min(Math.max(accuracyM ?? 0, LEAST_RADIUS_M), WIDEST_RADIUS_M));
+    box.south = Math.max(Math.min(box.south, around.south), -90);
+    box.north = Math.min(Math.max(box.north, around.north), 90);
+    box.west = Math.min(box.west, around.west);
+    box.east = Math.max(box.east, around.east);
   }
   return box;
 }

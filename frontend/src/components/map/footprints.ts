@@ -1,5 +1,5 @@
+import type { Bounds } from '@campus/domain/rules/geo';
 import type { Place } from '@campus/domain/schemas/place';
-import type { Bounds } from './bounds';
 
 /** A place with the box around it, so that a renderer can skip what is out of view or too small to see. */
 export interface Footprint extends Bounds {

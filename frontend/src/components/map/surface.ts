@@ -1,6 +1,5 @@
-import type { LatLon } from '@campus/domain/rules/geo';
+import type { Bounds, LatLon } from '@campus/domain/rules/geo';
 import type { Ref } from 'react';
-import type { Bounds } from './bounds';
 import type { Campus, MapInset, MapMarker } from './types';
 
 export interface MapPalette {

@@ -1,6 +1,7 @@
+import type { Bounds } from '@campus/domain/rules/geo';
 import type { Place } from '@campus/domain/schemas/place';
 import * as L from 'leaflet';
-import { type Bounds, overlaps } from '../bounds';
+import { overlaps } from '../bounds';
 import { type Footprint, footprintsOf } from '../footprints';
 import { type Box, LABEL_FONT, layOutLabels, type PlaceLabel } from '../labels';
 import type { Scene } from '../surface';

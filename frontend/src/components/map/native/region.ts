@@ -1,6 +1,5 @@
-import type { LatLon } from '@campus/domain/rules/geo';
+import type { Bounds, LatLon } from '@campus/domain/rules/geo';
 import type { LatLng, Region } from 'react-native-maps';
-import type { Bounds } from '../bounds';
 import type { Box } from '../labels';
 
 const MARGIN = 1.15;
