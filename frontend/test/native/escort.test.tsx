@@ -9,8 +9,10 @@ import { OrgContext } from '@/hooks/organizations/useOrgs';
 import { BatteryWarning } from '@/screens/escort/BatteryWarning';
 import { api } from '@/services/api/api';
 import { inForeground } from '@/services/device/foreground';
-import { changeWalk } from '@/services/escort/walkStore';
+import { closeEscortClient } from '@/services/escort/deviceEscortClient';
 import { currentSession } from '@/services/session/credentials';
+import { keyValue } from '@/services/storage/keyValue';
+import { eraseAccountRecords } from '@/services/storage/records';
 
 let mockPhone;
 const mockNavigate = jest.fn();
@@ -83,7 +85,8 @@ beforeEach(async () => {
   api.mockResolvedValue(escort);
   inForeground.setState(true);
   currentSession.setState(account);
-  await changeWalk(() => null);
+  await closeEscortClient();
+  await eraseAccountRecords(keyValue, account.user.id);
 });
 
 test('Acceptance 9: with foreground permission alone, Start escort explains, links to settings and creates nothing', async () => {

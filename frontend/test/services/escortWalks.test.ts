@@ -13,8 +13,8 @@ const gaps = (points) => points.slice(1).map(({ at }, index) => (Date.parse(poin
 const presses = () => phone.requests.map(({ to }) => to).filter((to) => to === 'help' || to === 'safe');
 
 async function start(expectedMinutes = 30) {
-  await phone.app.startWalk(campus.org.id, { ...PLAN, expectedMinutes });
-  params = { id: phone.app.currentWalk.getState().escort.id };
+  await phone.escort().start(campus.org.id, { ...PLAN, expectedMinutes });
+  params = { id: phone.escort().walk.getState().escort.id };
 }
 
 /** Starts, pockets the phone, and lets the system replace the app with a process that has only the task. */
@@ -110,7 +110,7 @@ test.each([10, -10])('a phone clock %i minutes wrong changes no time that matter
 
   await phone.walk(30);
   expect(phone.titles()).toEqual(['Are you safe?']);
-  await phone.app.pressSafe();
+  await phone.escort().pressSafe();
   expect((await atDesk()).status).toBe('completed');
 });
 
@@ -132,7 +132,7 @@ test('Help on a low battery goes at once, with a point, and the walker hears whe
   phone.level = 0.1;
   await setOff();
   await phone.walk(30);
-  await phone.app.pressHelp();
+  await phone.escort().pressHelp();
   expect(await atDesk()).toMatchObject({ status: 'alarm', lastPoint: { lat: phone.lat() } });
   await campus.dispatcher.call('acknowledgeAlarm', { params });
   await phone.walk(30);
@@ -144,9 +144,9 @@ test('Help with no signal outlives the app, and arrives before a later "I’m sa
   await start();
   phone.signal = false;
   await phone.walk(20);
-  await phone.app.pressHelp();
-  expect(phone.app.currentWalk.getState().pressFailed).toBe(true);
-  await phone.app.pressSafe();
+  await phone.escort().pressHelp();
+  expect(phone.escort().walk.getState().pressFailed).toBe(true);
+  await phone.escort().pressSafe();
   const saidSafeAt = phone.lat();
   await phone.launch('background');
   await phone.walk(60);
@@ -165,9 +165,9 @@ test('Help with no signal outlives the app, and arrives before a later "I’m sa
 test('Help discards a waiting "I’m safe", and overrules one whose reply was lost', async () => {
   await start();
   phone.loseReplyTo = 'safe';
-  await phone.app.pressSafe();
+  await phone.escort().pressSafe();
   phone.signal = false;
-  await phone.app.pressHelp();
+  await phone.escort().pressHelp();
   phone.signal = true;
   await phone.walk(20);
   expect(presses()).toEqual(['safe', 'help']);
@@ -180,14 +180,14 @@ test('a full disk stops neither points nor Help', async () => {
   await start();
   phone.diskFull = true;
   await phone.walk(35);
-  await phone.app.pressHelp();
+  await phone.escort().pressHelp();
   expect((await atDesk()).status).toBe('alarm');
   expect(gaps(await trail())).toEqual([15, 15]);
 });
 
 test.each([
-  ['"I’m safe"', () => phone.app.pressSafe()],
-  ['cancelling', () => phone.app.cancelWalk(params.id)],
+  ['"I’m safe"', () => phone.escort().pressSafe()],
+  ['cancelling', () => phone.escort().cancel(params.id)],
   ['an end on another device', () => campus.reporter.call('declareSafe', { params })],
   ['signing out', () => phone.app.dropSession()],
   [
@@ -203,12 +203,36 @@ test.each([
   expect(phone.notifications.filter(({ afterMs }) => afterMs)).toEqual([]);
 });
 
+test.each([
+  ['no session', () => phone.keychain.clear()],
+  ['no walk', () => phone.disk.delete(`account/${campus.reporter.user.id}/walk/current`)],
+])('a background task that finds %s stops tracking', async (_, lose) => {
+  await start();
+  expect(lose()).not.toBe(false);
+  await phone.launch('background');
+  await phone.walk(5);
+  expect(phone.registration).toBeNull();
+  expect(await trail()).toEqual([]);
+});
+
+test('a client from before a sign-out leaves the next session’s tracking alone', async () => {
+  await start();
+  const old = phone.escort();
+  const session = phone.app.currentSession.getState();
+  await phone.app.dropSession();
+  await phone.app.saveSession(session);
+  await phone.escort().resume();
+  await old.takeFixes([]);
+  await old.resume();
+  expect(phone.registration).not.toBeNull();
+});
+
 test('a reopened app resumes tracking, even with no signal', async () => {
   await start();
   phone.registration = null;
   phone.signal = false;
   await phone.launch('active');
-  await expect(phone.app.reconcileWalk()).rejects.toThrow('could not be reached');
+  await expect(phone.escort().resume()).rejects.toThrow('could not be reached');
   expect(phone.registration).toMatchObject({ distanceInterval: 0, pausesUpdatesAutomatically: false });
 });
 
@@ -217,15 +241,15 @@ test('an escort whose start was never confirmed is tracked once the server says 
   await expect(start()).rejects.toThrow('could not be reached');
   expect(phone.registration).toBeNull();
   phone.loseReplyTo = null;
-  expect(await phone.app.reconcileWalk()).toMatchObject({ status: 'active' });
+  expect(await phone.escort().resume()).toMatchObject({ status: 'active' });
   expect(phone.registration).not.toBeNull();
 });
 
 test('a second device shows the escort, and shares its position only when told to', async () => {
   await campus.reporter.call('startEscort', { params: campus.params, body: { ...PLAN, expectedMinutes: 20 } });
-  expect(await phone.app.reconcileWalk()).toMatchObject({ status: 'active' });
+  expect(await phone.escort().resume()).toMatchObject({ status: 'active' });
   expect(phone.registration).toBeNull();
-  await phone.app.trackFromHere();
+  await phone.escort().trackFromHere();
   expect(phone.registration).not.toBeNull();
 });
 
@@ -237,7 +261,7 @@ test('the phone learns its own rate from unplugged stretches, once they show eno
     phone.pluggedIn = true;
     await phone.walk(300);
     phone.pluggedIn = false;
-    await phone.app.pressSafe();
+    await phone.escort().pressSafe();
     expect((await phone.app.readDrainRate(userId)).learned).toBe(learned);
   }
   expect(Math.abs((await phone.app.readDrainRate(userId)).pctPerHour - 48)).toBeLessThan(2);

@@ -11,14 +11,14 @@ import { useEffect } from 'react';
 import type * as z from 'zod';
 import { useStore } from 'zustand';
 import { api } from '@/services/api/api';
-import { PRESS_RETRY_MS, retryPresses } from '@/services/escort/delivery';
+import { escortClientOf } from '@/services/escort/deviceEscortClient';
+import type { EscortClient } from '@/services/escort/escortClient';
+import { PRESS_RETRY_MS } from '@/services/escort/presses';
 import { trackingAccess, type TrackingAccess } from '@/services/escort/trackingAccess';
 import { hasPendingPress, type Walk } from '@/services/escort/walk';
-import { cancelWalk, reconcileWalk, startWalk, trackFromHere } from '@/services/escort/walkerActions';
-import { justEnded } from '@/services/escort/walkState';
-import { currentWalk } from '@/services/escort/walkStore';
 import { notifier } from '@/services/notifications/notifier';
 import { inBackground } from '@/utils/inBackground';
+import { useAccount } from '../account/useAccount';
 import { DEVICE_QUERY } from '../device/useBattery';
 import { useOrg, useOrgs } from '../organizations/useOrgs';
 import { useServerEvent } from '../server/useServerEvent';
@@ -26,19 +26,29 @@ import { useServerEvent } from '../server/useServerEvent';
 const RUNNING_KEY = ['escort', 'running'];
 const ACCESS_KEY = ['escort', 'access'];
 
+export function useEscortClient(): EscortClient {
+  return escortClientOf(useAccount().user.id);
+}
+
 /** My running escort, in any organization, or null. */
 export function useRunningEscort(): UseQueryResult<Escort | null> {
-  return useQuery({ queryKey: RUNNING_KEY, queryFn: reconcileWalk, meta: { persist: false } });
+  return useQuery({ queryKey: RUNNING_KEY, queryFn: useEscortClient().resume, meta: { persist: false } });
 }
 
 /** The running escort with this device's part in it. Known offline too, and undefined only while the disk is read. */
 export function useWalk(): Walk | null | undefined {
-  return useStore(currentWalk);
+  return useStore(useEscortClient().walk);
+}
+
+/** Whether the system is giving us positions. Undefined until it has been asked. */
+export function useTrackingOn(): boolean | undefined {
+  return useStore(useEscortClient().trackingOn);
 }
 
 /** Keeps the walk in step with the server while the app is open. Mounted once. */
 export function useWalkSync(): void {
   const queryClient = useQueryClient();
+  const { retryPresses } = useEscortClient();
   const { refetch } = useRunningEscort();
   const walk = useWalk();
   const escort = walk && walk.escort;
@@ -58,14 +68,14 @@ export function useWalkSync(): void {
     if (!pending) return;
     const timer = setInterval(() => inBackground(retryPresses()), PRESS_RETRY_MS);
     return () => clearInterval(timer);
-  }, [pending]);
+  }, [pending, retryPresses]);
 }
 
 export function useEscort(id: string): UseQueryResult<Escort> {
   const query = useQuery({
     queryKey: ['escort', 'one', id],
     queryFn: () => api('getEscort', { params: { id } }),
-    initialData: justEnded(id),
+    initialData: useEscortClient().justEnded(id),
     gcTime: 0,
   });
   useServerEvent('escort:status', ({ escortId }) => void (escortId === id && query.refetch()));
@@ -95,13 +105,14 @@ function useAskingMutation<Input>(
 
 export function useStartEscort(): UseMutationResult<TrackingAccess, Error, z.input<typeof newEscort>> {
   const { id } = useOrg();
-  return useAskingMutation((plan) => startWalk(id, plan));
+  const { start } = useEscortClient();
+  return useAskingMutation((plan) => start(id, plan));
 }
 
 export function useTrackFromHere(): UseMutationResult<TrackingAccess, Error, void> {
-  return useAskingMutation<void>(trackFromHere);
+  return useAskingMutation<void>(useEscortClient().trackFromHere);
 }
 
 export function useCancelEscort(): UseMutationResult<void, Error, string> {
-  return useMutation({ mutationFn: cancelWalk });
+  return useMutation({ mutationFn: useEscortClient().cancel });
 }

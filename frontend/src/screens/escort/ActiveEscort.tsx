@@ -16,12 +16,11 @@ import { destinationOf } from '@/components/escort/wording';
 import { CampusMap } from '@/components/map/CampusMap';
 import type { MapMarker } from '@/components/map/types';
 import { useCampusMap } from '@/hooks/places/useCampusMap';
-import { useCancelEscort } from '@/hooks/escorts/useEscort';
+import { useCancelEscort, useEscortClient } from '@/hooks/escorts/useEscort';
 import { useGoBack } from '@/hooks/device/useGoBack';
 import { useNow } from '@/hooks/device/useNow';
 import { useOrg, useOrgs } from '@/hooks/organizations/useOrgs';
 import { isAlarmed, msLeft, type Walk } from '@/services/escort/walk';
-import { pressHelp, pressSafe } from '@/services/escort/walkerActions';
 import { space } from '@/theme';
 import { formatTime } from '@/utils/format';
 import { inBackground } from '@/utils/inBackground';
@@ -32,6 +31,7 @@ import { WalkProblem } from './WalkProblem';
 const FIGURES_HEIGHT = 124;
 
 export function ActiveEscort({ walk }: { walk: Walk }): ReactElement {
+  const { pressHelp, pressSafe } = useEscortClient();
   const { escort } = walk;
   const shownOrg = useOrg();
   const org = useOrgs().data?.find(({ id }) => id === escort.orgId) ?? shownOrg;

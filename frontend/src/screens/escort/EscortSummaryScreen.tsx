@@ -2,7 +2,6 @@ import type { Escort } from '@campus/domain/schemas/escort';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Callout } from '@/components/common/Callout';
@@ -15,15 +14,14 @@ import { Loaded } from '@/components/common/States';
 import { destinationOf } from '@/components/escort/wording';
 import type { ScreenProps } from '@/config/screens';
 import { useLoggedWalk } from '@/hooks/device/useBattery';
-import { useEscort, useWalk } from '@/hooks/escorts/useEscort';
+import { useEscort, useTrackingOn, useWalk } from '@/hooks/escorts/useEscort';
 import { useGoBack } from '@/hooks/device/useGoBack';
-import type { Meter } from '@/services/battery/batteryLog';
-import { trackingOn } from '@/services/escort/walkState';
+import type { BatteryUse } from '@/services/battery/batteryUse';
 import { space } from '@/theme';
 import { formatSpan, formatTime } from '@/utils/format';
 
-function BatteryRow({ meter, minutes }: { meter: Meter; minutes: number }): ReactElement {
-  const { startPct, forecastUsePct, latest, everPluggedIn } = meter;
+function BatteryRow({ batteryUse, minutes }: { batteryUse: BatteryUse; minutes: number }): ReactElement {
+  const { startPct, forecastUsePct, latest, everPluggedIn } = batteryUse;
   if (startPct === null || latest.pct === null)
     return <ListRow icon="battery-unknown" title="Battery use is unknown" />;
   const levels = `${startPct}% to ${latest.pct}%`;
@@ -41,8 +39,8 @@ function BatteryRow({ meter, minutes }: { meter: Meter; minutes: number }): Reac
 
 function Summary({ escort }: { escort: Escort }): ReactElement {
   const { id, status, startedAt, endedAt, expectedMinutes, alarm } = escort;
-  const meter = useLoggedWalk(id);
-  const tracking = useStore(trackingOn);
+  const batteryUse = useLoggedWalk(id);
+  const tracking = useTrackingOn();
   const walk = useWalk();
   if (!endedAt) return <Callout text="This escort is still running." />;
 
@@ -72,7 +70,7 @@ function Summary({ escort }: { escort: Escort }): ReactElement {
           title={`Took ${formatSpan(Date.parse(endedAt) - Date.parse(startedAt))}`}
           detail={`You expected ${expectedMinutes} minutes.`}
         />
-        {meter && <BatteryRow meter={meter} minutes={expectedMinutes} />}
+        {batteryUse && <BatteryRow batteryUse={batteryUse} minutes={expectedMinutes} />}
         {tracking === false && (
           <ListRow
             icon="location-off"

@@ -2,13 +2,11 @@ import { batteryBand, LOW_BATTERY_BELOW_PCT } from '@campus/domain/rules/battery
 import { SLOW_INTERVAL_MS } from '@campus/domain/rules/pointCadence';
 import { isApproximate } from '@campus/domain/rules/geo';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 import { Callout } from '@/components/common/Callout';
 import { AccessProblem } from '@/components/escort/AccessProblem';
 import { usePowerStatus } from '@/hooks/device/useBattery';
-import { useTrackFromHere, useTrackingAccess } from '@/hooks/escorts/useEscort';
-import { isAlarmed, type Walk } from '@/services/escort/walk';
-import { trackingOn } from '@/services/escort/walkState';
+import { useTrackFromHere, useTrackingAccess, useTrackingOn } from '@/hooks/escorts/useEscort';
+import { isAlarmed, isTrackedHere, type Walk } from '@/services/escort/walk';
 import { formatSpan } from '@/utils/format';
 
 const NOT_SHARED = 'Your position is not being shared.';
@@ -16,14 +14,14 @@ const NOT_SHARED = 'Your position is not being shared.';
 /** The one thing that most limits what security can see, if there is any. */
 export function WalkProblem({ walk, now }: { walk: Walk; now: number }): ReactElement | null {
   const access = useTrackingAccess();
-  const on = useStore(trackingOn);
+  const on = useTrackingOn();
   const battery = batteryBand(usePowerStatus()?.pct);
   const track = useTrackFromHere();
-  const { meter, cadence, escort } = walk;
+  const { cadence, escort } = walk;
   const caution = { tone: 'caution', icon: 'location-searching' } as const;
 
   if (walk.safeAt !== null) return null;
-  if (!meter && !track.isSuccess)
+  if (!isTrackedHere(walk) && !track.isSuccess)
     return (
       <Callout
         {...caution}

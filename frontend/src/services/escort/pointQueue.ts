@@ -1,8 +1,7 @@
 import { escortPointSchema, type EscortPoint } from '@campus/domain/schemas/escort';
 import * as z from 'zod';
-import { exclusive } from '../storage/exclusive';
-import { keyValue } from '../storage/keyValue';
 import { accountRecords } from '../storage/records';
+import type { EscortSetup } from './types';
 
 /** Over eight hours of walking. Beyond it, the oldest go. */
 const MOST_POINTS = 2000;
@@ -20,8 +19,8 @@ interface PointQueue {
 }
 
 /** The points of one escort that the server has not confirmed. */
-export function pointQueue(userId: string, escortId: string): PointQueue {
-  const records = accountRecords(keyValue, userId, 'escortPoints', queueSchema);
+export function pointQueue({ store, userId, exclusive }: EscortSetup, escortId: string): PointQueue {
+  const records = accountRecords(store, userId, 'escortPoints', queueSchema);
   const read = async (): Promise<EscortPoint[]> => {
     const stored = await records.get(ID);
     return stored?.escortId === escortId ? stored.points : [];

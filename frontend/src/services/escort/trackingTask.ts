@@ -1,14 +1,9 @@
 import { restoreSession } from '../session/credentials';
-import { retryPresses } from './delivery';
-import { recordFixes } from './recordFixes';
+import { closeEscortClient, escortClientOf } from './deviceEscortClient';
 import { tracker } from './tracker';
-import { syncTracking } from './walkState';
-import { currentWalk } from './walkStore';
 
 // This may run in a fresh process with no screen, so everything comes from storage.
 tracker.onFixes(async (fixes) => {
-  await restoreSession();
-  await Promise.all([retryPresses(), recordFixes(fixes)]);
-  // A registration outlives the app, and may outlive its escort.
-  if (!currentWalk.getState()?.meter) await syncTracking();
+  const session = await restoreSession();
+  await (session ? escortClientOf(session.user.id).takeFixes(fixes) : closeEscortClient());
 });

@@ -1,4 +1,10 @@
+import type { BatteryReading, DrainRate } from '@campus/domain/rules/batteryDrain';
+import type { Api } from '../api/client';
+import type { BatteryUse } from '../battery/batteryUse';
 import type { Fix } from '../location/position';
+import type { Exclusive, KeyValueStore } from '../storage/types';
+import type { TrackingAccess } from './trackingAccess';
+import type { Walk } from './walk';
 
 /** The source of an escort's positions. */
 export interface Tracker {
@@ -10,4 +16,37 @@ export interface Tracker {
   start: () => Promise<void>;
   stop: () => Promise<void>;
   isOn: () => Promise<boolean>;
+}
+
+/** What the walker is told outside the escort's screen. */
+export interface EscortNotices {
+  /** Hands the prompt to the system in advance, so that it comes even with no signal and no app running. */
+  scheduleOverduePrompt: (afterMs: number) => void;
+  showOverduePrompt: () => void;
+  cancelOverduePrompt: () => void;
+  tellBatteryLow: () => void;
+  tellAcknowledged: () => void;
+  /** For an end that the walker did not ask for on this device. */
+  tellEnded: (walk: Walk) => void;
+  clearWalkNotices: () => void;
+}
+
+/** What an escort client needs from outside. */
+export interface EscortSetup {
+  userId: string;
+  /** False once the account has signed out. The client then leaves the walk and the tracker alone. */
+  isActive: () => boolean;
+  api: Api;
+  store: KeyValueStore;
+  exclusive: Exclusive;
+  tracker: Pick<Tracker, 'start' | 'stop' | 'isOn'>;
+  askForTracking: () => Promise<TrackingAccess>;
+  inForeground: () => boolean;
+  battery: {
+    read: () => Promise<BatteryReading>;
+    drainRate: () => Promise<DrainRate>;
+    logWalk: (escortId: string, use: BatteryUse) => Promise<void>;
+  };
+  notices: EscortNotices;
+  now: () => number;
 }

@@ -1,7 +1,7 @@
 import { FIRST_CADENCE } from '@campus/domain/rules/pointCadence';
 import { escortSchema, type Escort } from '@campus/domain/schemas/escort';
 import * as z from 'zod';
-import { meterSchema } from '../battery/batteryLog';
+import { batteryUseSchema, type BatteryUse } from '../battery/batteryUse';
 
 const sampleSchema = z.object({ lat: z.number(), lon: z.number(), at: z.number(), batteryPct: z.number().nullable() });
 
@@ -10,8 +10,6 @@ export const walkSchema = z.object({
   /** As the server last told it. */
   escort: escortSchema,
   receivedAt: z.number(),
-  /** Null unless this is the device that tracks: a laptop left at home must not report where the walker is. */
-  meter: meterSchema.nullable(),
   cadence: z.object({ last: sampleSchema.nullable(), moving: z.boolean() }),
   /** Presses that the server has not confirmed. */
   helpAt: z.number().nullable(),
@@ -21,6 +19,8 @@ export const walkSchema = z.object({
   pointsFailed: z.boolean(),
   toldLow: z.boolean(),
   toldOverdue: z.boolean(),
+  /** The battery's readings on this walk. Only the device that tracks has them. */
+  batteryUse: batteryUseSchema.nullable(),
 });
 export type Walk = z.infer<typeof walkSchema>;
 
@@ -31,10 +31,10 @@ export function received(escort: Escort): Received {
   return { escort, receivedAt: Date.now() };
 }
 
-export function newWalk(escort: Escort): Walk {
+export function newWalk(escort: Escort, receivedAt: number): Walk {
   return {
-    ...received(escort),
-    meter: null,
+    escort,
+    receivedAt,
     cadence: FIRST_CADENCE,
     helpAt: null,
     safeAt: null,
@@ -43,6 +43,7 @@ export function newWalk(escort: Escort): Walk {
     pointsFailed: false,
     toldLow: false,
     toldOverdue: false,
+    batteryUse: null,
   };
 }
 
@@ -54,6 +55,11 @@ export function serverNow({ escort, receivedAt }: Received, now: number): number
 /** Negative once the deadline has passed. */
 export function msLeft(walk: Received, now: number): number {
   return Date.parse(walk.escort.deadline) - serverNow(walk, now);
+}
+
+/** Whether this device shares its position. A laptop left at home shows the walk, and must not say where the walker is. */
+export function isTrackedHere(walk: Walk | null | undefined): walk is Walk & { batteryUse: BatteryUse } {
+  return Boolean(walk?.batteryUse);
 }
 
 export function isAlarmed(walk: Walk): boolean {

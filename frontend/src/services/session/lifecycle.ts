@@ -1,7 +1,6 @@
 import { inBackground } from '@/utils/inBackground';
 import type { Unsubscribe } from '@/utils/signal';
-import { syncTracking } from '../escort/walkState';
-import { forgetWalk } from '../escort/walkStore';
+import { closeEscortClient } from '../escort/deviceEscortClient';
 import { notifier } from '../notifications/notifier';
 import { closeOutbox } from '../outbox/deviceOutbox';
 import { discardReplies } from '../reports/replies';
@@ -12,8 +11,7 @@ import { currentSession } from './credentials';
 /** All of sign-out's clean-up. The next user of this device must find nothing of the last one's. */
 function cleanUp(userId: string | undefined): void {
   closeOutbox();
-  forgetWalk();
-  inBackground(syncTracking());
+  inBackground(closeEscortClient());
   inBackground(cacheStore.clear());
   inBackground(notifier.cancelAll());
   inBackground(sharing.discardImage());

@@ -126,10 +126,9 @@ export async function createEscortPhone(server, { token, user }) {
     installSystem(appState);
     await import('@/services/escort/trackingTask');
     (await import('@/services/session/lifecycle')).followSessions();
+    const { escortClientOf } = await import('@/services/escort/deviceEscortClient');
+    phone.escort = () => escortClientOf(user.id);
     phone.app = {
-      ...(await import('@/services/escort/walkerActions')),
-      ...(await import('@/services/escort/walkStore')),
-      ...(await import('@/services/escort/walk')),
       ...(await import('@/services/battery/batteryLog')),
       ...(await import('@/services/session/credentials')),
     };

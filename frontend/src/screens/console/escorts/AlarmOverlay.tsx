@@ -19,7 +19,7 @@ import { useAcknowledgeAlarm, useAlarms } from '@/hooks/escorts/useEscortDesk';
 import { useNow } from '@/hooks/device/useNow';
 import { useOrg, useOrgs } from '@/hooks/organizations/useOrgs';
 import { deskSound } from '@/services/device/deskSound';
-import { serverNow, type Received } from '@/services/escort/walk';
+import { isTrackedHere, serverNow, type Received } from '@/services/escort/walk';
 import { notifier } from '@/services/notifications/notifier';
 import { changePreferences } from '@/store/sessionStore';
 import { COLUMN_WIDTH, radius, space, themedStyles } from '@/theme';
@@ -103,7 +103,7 @@ export function AlarmOverlay(): ReactElement | null {
   const [hiddenAt, setHiddenAt] = useState<number>();
 
   // An officer who calls for help may be hiding: the phone in their own hand stays quiet.
-  const ownId = walk && (walk.meter || walk.lastPressAt > 0) ? walk.escort.id : undefined;
+  const ownId = walk && (isTrackedHere(walk) || walk.lastPressAt > 0) ? walk.escort.id : undefined;
   const alarms = hiddenAt === dataUpdatedAt ? [] : data.filter(({ escort }) => escort.id !== ownId);
   const [first] = alarms;
   const id = first?.escort.id;
