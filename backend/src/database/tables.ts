@@ -156,14 +156,14 @@ export interface EscortRow {
   deadline: number;
   status: Escort['status'];
   endedAt: number | null;
-  /** The console's order. Null once it is off the console. */
+  /** The desk's order, from `deskRank`. Null once it is off the desk. */
   watchRank: number | null;
   /** When the server next has something to do for this escort. */
   dueAt: number | null;
   /** When a point last arrived, or the start. */
   heardAt: number;
   signalLost: Flag;
-  /** JSON of a `PointRow`. */
+  /** JSON of a `TrailPoint`. */
   lastPoint: string | null;
   alarmReason: 'help' | 'overdue' | null;
   alarmRaisedAt: number | null;

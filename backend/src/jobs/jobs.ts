@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@campus/domain/rules/time';
 import { cleanUp } from '../services/cleanUp';
-import { advanceEscorts } from '../services/escorts/escortDesk';
+import { advanceEscorts } from '../services/escorts/escortActions';
 import { sendDueMail } from '../services/mail';
 import type { Job } from './scheduler';
 

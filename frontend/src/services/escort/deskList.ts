@@ -1,4 +1,4 @@
-import { batteryBand } from '@campus/domain/rules/battery';
+import { deskRank } from '@campus/domain/rules/escortDeskOrder';
 import type { Escort, EscortPoint } from '@campus/domain/schemas/escort';
 import type { Received } from './walk';
 
@@ -30,28 +30,24 @@ function needsAcknowledging({ status, alarm }: Escort): boolean {
   return status === 'alarm' && !alarm?.acknowledgedAt;
 }
 
-function urgency(escort: Escort): number {
-  const { status, signalLost, lastPoint } = escort;
-  const signs = [
-    needsAcknowledging(escort),
-    status === 'alarm',
-    status === 'overdue',
+function rankOf({ status, deadline, signalLost, lastPoint, alarm }: Escort): number | null {
+  return deskRank({
+    status,
+    deadline: Date.parse(deadline),
     signalLost,
-    batteryBand(lastPoint?.batteryPct) === 'critical',
-    true,
-  ];
-  return signs.indexOf(true);
+    lastPoint,
+    alarm: alarm && { raisedAt: Date.parse(alarm.raisedAt), acknowledged: Boolean(alarm.acknowledgedAt) },
+  });
 }
 
+/** The escorts that belong on the desk, most urgent first. */
 export function watchOrder(list: Received[]): Received[] {
   return list
-    .filter(({ escort }) => escort.status !== 'completed' && escort.status !== 'cancelled')
-    .map((item) => ({
-      item,
-      rank: urgency(item.escort),
-      time: Date.parse(item.escort.alarm?.raisedAt ?? item.escort.deadline),
-    }))
-    .sort((a, b) => a.rank - b.rank || a.time - b.time)
+    .flatMap((item) => {
+      const rank = rankOf(item.escort);
+      return rank === null ? [] : [{ item, rank }];
+    })
+    .sort((a, b) => a.rank - b.rank)
     .map(({ item }) => item);
 }
 
