@@ -1,8 +1,10 @@
 import * as z from 'zod';
 import { LIMITS } from '../rules/limits';
 import { clientIdSchema, idSchema, instant, pageQuery, requiredText } from './common';
+import { closedList } from './tolerance';
 
-export const severitySchema = z.enum(['info', 'warning', 'emergency']);
+/** An unknown severity is shown as a warning: noticed, but not called an emergency. */
+export const severitySchema = closedList(['info', 'warning', 'emergency'], 'warning');
 export type Severity = z.infer<typeof severitySchema>;
 
 export const alertSchema = z.object({

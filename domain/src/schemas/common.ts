@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { DESTINATIONS, ROLES } from '../rules/access';
 import { LIMITS } from '../rules/limits';
 import { isStorable, textLength } from '../rules/text';
+import { closedList } from './tolerance';
 
 /** The name by which a message points at the input that it is about. */
 export function fieldOf(issue: { path?: PropertyKey[] }): string {
@@ -24,8 +25,8 @@ export const longitude = z
   .min(-180, 'Longitude must be from -180 to 180.')
   .max(180, 'Longitude must be from -180 to 180.');
 export const accuracyMetres = z.number().min(0).max(10_000_000);
-export const roleSchema = z.enum(ROLES);
-export const destinationSchema = z.enum(DESTINATIONS);
+export const roleSchema = closedList(ROLES, 'reporter');
+export const destinationSchema = closedList(DESTINATIONS, 'security');
 
 function limited(base: z.ZodString, label: string, max: number): z.ZodString {
   return base

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { MAX_ESCORT_MINUTES, MIN_ESCORT_MINUTES } from '../rules/escortTiming';
 import { LIMITS } from '../rules/limits';
 import { accuracyMetres, clientIdSchema, idSchema, instant, latitude, longitude, requiredText } from './common';
+import { closedList } from './tolerance';
 
 export const escortPointSchema = z.object({
   lat: latitude,
@@ -13,7 +14,7 @@ export const escortPointSchema = z.object({
 export type EscortPoint = z.infer<typeof escortPointSchema>;
 
 const alarmSchema = z.object({
-  reason: z.enum(['help', 'overdue']),
+  reason: closedList(['help', 'overdue'], 'help'),
   raisedAt: instant,
   acknowledgedAt: instant.nullable(),
   acknowledgedBy: z.string().nullable(),
@@ -36,7 +37,7 @@ export const escortSchema = z.object({
   expectedMinutes: z.number(),
   startedAt: instant,
   deadline: instant,
-  status: z.enum(['active', 'completed', 'overdue', 'alarm', 'cancelled']),
+  status: closedList(['active', 'completed', 'overdue', 'alarm', 'cancelled'], 'active'),
   /** Null for as long as the phone should track. */
   endedAt: instant.nullable(),
   lastPoint: escortPointSchema.nullable(),

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { ROLES } from '../rules/access';
 import { LIMITS } from '../rules/limits';
 import { REPORT_STATUSES } from '../rules/status';
 import { isBlank } from '../rules/text';
@@ -12,12 +13,13 @@ import {
   latitude,
   longitude,
   pageQuery,
-  roleSchema,
   typedText,
 } from './common';
+import { closedList } from './tolerance';
 
-const statusSchema = z.enum(REPORT_STATUSES);
-export const locationSourceSchema = z.enum(['gps', 'pin', 'place']);
+/** An unknown status is shown as the one that promises least. */
+const statusSchema = closedList(REPORT_STATUSES, 'submitted');
+export const locationSourceSchema = closedList(['gps', 'pin', 'place'], 'gps');
 export type LocationSource = z.infer<typeof locationSourceSchema>;
 
 export const uploadSchema = z.object({ fileRef: idSchema, width: z.number(), height: z.number() });
@@ -170,8 +172,8 @@ export const messageSchema = z.object({
   reportId: idSchema,
   authorId: idSchema.nullable(),
   authorName: z.string(),
-  /** `reporter` for all that the report's writer posts as such, whatever their role. */
-  authorRole: roleSchema,
+  /** `reporter` for all that the report's writer posts as such, whatever their role. So an unknown role is staff. */
+  authorRole: closedList(ROLES, 'dispatcher'),
   text: z.string(),
   photo: photoSchema.nullable(),
   createdAt: instant,

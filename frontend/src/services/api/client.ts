@@ -3,6 +3,7 @@ import { API_PREFIX, type ReplyOf, type Route } from '@campus/domain/contract/ro
 import { ROUTES, type RouteName, type Routes } from '@campus/domain/contract/routes';
 import { REQUEST_TIMEOUT_MS, UPLOAD_TIMEOUT_MS } from '@campus/domain/rules/delivery';
 import type { Session } from '@campus/domain/schemas/account';
+import { tolerant } from '@campus/domain/schemas/tolerance';
 import axios, { type AxiosResponse } from 'axios';
 import type * as z from 'zod';
 import { NetworkFailure, Refused, ServerFailure } from './failures';
@@ -61,7 +62,7 @@ function multipart(file: FilePart): FormData {
 /** Only a reply in the contract's own shape counts: a captive portal can answer anything, even 200. */
 function readReply(route: Route, { status, data }: AxiosResponse<unknown>): unknown {
   if (status === 204 && !route.response) return undefined;
-  const reply = status < 300 ? route.response?.safeParse(data) : undefined;
+  const reply = status < 300 && route.response ? tolerant(route.response).safeParse(data) : undefined;
   if (reply?.success) return reply.data;
 
   const error = errorBodySchema.safeParse(data).data?.error;
