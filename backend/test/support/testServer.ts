@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { User } from '@campus/domain/schemas/account';
 import { startApp } from '../../src/app';
-import { readSettings } from '../../src/config/settings';
+import { readSettings, type Settings } from '../../src/config/settings';
 import { apiClient, connectSocket, type Api, type RecordingSocket } from './client';
 import { startMailbox } from './mailbox';
 import { createTestDatabase } from './postgres';
@@ -16,6 +16,8 @@ export interface TestServerOptions {
   store?: 'sqlite' | 'postgres';
   env?: Record<string, string>;
   liftRateLimits?: boolean;
+  /** Fills the empty store before the server first opens it. */
+  prepare?: (settings: Settings) => Promise<void>;
 }
 
 export interface TestUser extends Api {
@@ -27,7 +29,7 @@ export interface TestUser extends Api {
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** Runs the real app in this process, on a free loopback port and a store of its own. */
-export async function startTestServer({ webRoot, smtp, store, env, liftRateLimits }: TestServerOptions = {}) {
+export async function startTestServer({ webRoot, smtp, store, env, liftRateLimits, prepare }: TestServerOptions = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), 'campus-safety-test-'));
   const mailbox = smtp ? await startMailbox() : undefined;
   const database = (store ?? process.env.TEST_STORE) === 'postgres' ? await createTestDatabase() : undefined;
@@ -44,16 +46,19 @@ export async function startTestServer({ webRoot, smtp, store, env, liftRateLimit
       if (line.includes('"request failed"') || line.includes('"job failed')) process.stderr.write(line);
     },
   };
-  const start = (port: number) => {
-    const settings = readSettings({
+  const settingsFor = (port: number) =>
+    readSettings({
       DATA_DIR: dataDir,
       DATABASE_URL: database?.url,
       SMTP_URL: mailbox?.url,
       ...env,
       PORT: String(port),
     });
+  const start = (port: number) => {
+    const settings = settingsFor(port);
     return startApp({ settings, webRoot, clock, liftRateLimits, logStream, print: (line) => printed.push(line) });
   };
+  await prepare?.(settingsFor(0));
   let app = await start(Number(env?.PORT ?? 0));
   const url = `http://localhost:${app.port}`;
   const signedOut = apiClient(url);

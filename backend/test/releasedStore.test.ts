@@ -1,0 +1,44 @@
+import { createHash } from 'node:crypto';
+import { expect, test, vi } from 'vitest';
+import { openStore } from '../src/database/connection';
+import { apiClient } from './support/client';
+import { loadReleasedStore, readReleased } from './support/released';
+import { serverForFile } from './support/serverForFile';
+
+const released = readReleased(`${process.env.TEST_STORE ?? 'sqlite'}-contents.json`);
+vi.spyOn(Date, 'now').mockReturnValue(released.now);
+
+/** The rows after today's migrations, before any job or request has touched them. */
+const migrated = {};
+const server = await serverForFile({
+  env: { PUBLIC_URL: released.publicUrl },
+  async prepare(settings) {
+    await loadReleasedStore(settings);
+    const { db } = await openStore(settings);
+    for (const table of Object.keys(released.rows)) migrated[table] = await db.selectFrom(table).selectAll().execute();
+    await db.destroy();
+  },
+});
+
+test.each(Object.keys(released.rows))('every column of every released row of %s is kept', (table) => {
+  expect(migrated[table]).toHaveLength(released.rows[table].length);
+  for (const row of released.rows[table]) expect(migrated[table]).toContainEqual(expect.objectContaining(row));
+});
+
+test('the API still says all that the release said of each record, to the same sessions', async () => {
+  expect(released.answers.length).toBeGreaterThan(70);
+  for (const { as, route, input, ...then } of released.answers) {
+    const { status, body } = await apiClient(server.url, released.tokens[as]).request(route, input);
+    const now = { status, body: Buffer.isBuffer(body) ? createHash('sha256').update(body).digest('hex') : body };
+    // A refusal may be reworded.
+    if (then.body.error) delete then.body.error.message;
+    expect.soft(now, `${route} ${JSON.stringify(input)} as ${as}`).toMatchObject(then);
+  }
+});
+
+test('a passkey and a sign-in code from the release still sign in', async () => {
+  const byPasskey = await server.signedOut.call('finishPasskeySignIn', { body: released.passkeyAnswer });
+  expect(byPasskey.user.displayName).toBe('Riley Reporter');
+  const byCode = await server.signedOut.call('verifyCode', { body: released.pendingCode });
+  expect(byCode.user.displayName).toBe('Ada Admin');
+});
