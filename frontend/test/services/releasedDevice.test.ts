@@ -96,6 +96,8 @@ test('the running escort goes on: its waiting Help and points reach the desk, an
 });
 
 test('the running escort and the battery log open whole', async () => {
-  expect(await phone.app.readWalk()).toMatchObject(read.walk);
+  const { meter: batteryUse, ...walk } = read.walk;
+  await phone.escort().retryPresses();
+  expect(phone.escort().walk.getState()).toMatchObject({ ...walk, batteryUse });
   expect(await phone.app.loggedWalk(userId, read.finishedWalk.escortId)).toMatchObject(read.finishedWalk.battery);
 });
