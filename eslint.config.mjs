@@ -56,11 +56,15 @@ export default defineConfig(
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
   forbid(['domain/src/**'], ['node:*', 'react*', '@campus/*'], 'The domain is pure.'),
-  forbid(
-    ['frontend/src/services/**'],
-    ['/react', '/zustand', '!/zustand/vanilla'],
-    'Services must run with no UI mounted.',
-  ),
+  {
+    files: ['frontend/src/services/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        ...['react', 'zustand'].map((name) => ({ name, message: 'Services run with no UI. Use zustand/vanilla.' })),
+      ],
+    },
+  },
   forbid(['frontend/src/components/**'], ['@tanstack/*', '@/services/api/*', '@/store/*'], 'Components take props.'),
   {
     files: ['**/*.config.js', 'frontend/plugins/*', 'frontend/test/native/**'],

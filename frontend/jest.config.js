@@ -5,7 +5,7 @@ const project = (platform) => ({
   setupFiles: ['<rootDir>/test/native/support/setup.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|uuid|standard-navigation))',
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|uuid|cheap-ruler|standard-navigation))',
     '/node_modules/@react-native/babel-preset/',
   ],
 });

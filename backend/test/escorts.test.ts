@@ -40,8 +40,11 @@ test('signal lost goes by arrival and clears itself, and each side hears of ever
   await reporter.call('callForHelp', { params });
   for (const [audience, socket] of Object.entries(sides)) {
     await socket.waitFor('escort:status', ({ status }) => status === 'alarm');
-    for (const name of ['escort:signal_lost', 'escort:point', 'escort:alarm'] as const)
+    for (const name of ['escort:signal_lost', 'escort:point', 'escort:alarm'] as const) {
+      // Through PostgreSQL, events can overtake each other.
+      await socket.waitFor(name);
       expect(socket.received(name)).toMatchObject([{ escortId: params.id, audience }]);
+    }
   }
 });
 

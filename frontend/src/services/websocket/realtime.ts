@@ -1,4 +1,5 @@
 import type { EventName, EventPayloads } from '@campus/domain/contract/events';
+import { readEvent } from '@campus/domain/contract/readEvent';
 import { SECOND } from '@campus/domain/rules/time';
 import { io, type Socket } from 'socket.io-client';
 import { createStore } from 'zustand/vanilla';
@@ -38,7 +39,7 @@ export function openSocket(token: string): Unsubscribe {
   opened.on('connect', () => connection.setState('online'));
   opened.on('disconnect', onLost);
   opened.on('connect_error', onLost);
-  opened.onAny((name: EventName, payload: unknown) => events.emit({ name, payload }));
+  opened.onAny((name: EventName, payload: object) => events.emit(readEvent(name, payload)));
   socket = opened;
 
   return () => {
