@@ -78,6 +78,7 @@ const ROUTE_ACCESS: Record<RouteName, [string, (s: Setting) => Input | Promise<I
   updateMe: [SIGNED_IN, () => ({ body: { displayName: 'Sam' } })],
   deleteMe: ['403 ok ok ok ok 403 401', async (s) => (await s.reporter.request('createReport', s.org(s.reportBody())), {})],
   setPushToken: [SIGNED_IN, () => ({ body: { pushToken: 'token' } })],
+  getNews: [SIGNED_IN, none],
   listMyAlerts: [SIGNED_IN, none],
   listMyEscorts: [SIGNED_IN, none],
   listAlarms: [SIGNED_IN, none],
@@ -152,6 +153,7 @@ const EVENT_ACCESS: Record<EventName, string> = {
   'report:new': 'ado', 'report:status': 'ado', 'report:updated': 'ado', 'report:handover': 'adfo', 'report:withdrawn': 'ado',
   'message:new': 'ado', 'alert:new': 'adfor', 'alert:ended': 'adfor', 'escort:status': 'ado', 'escort:point': 'ado',
   'escort:alarm': 'ado', 'escort:signal_lost': 'ado', 'org:updated': 'adfor', 'membership:changed': 'o',
+  'names:changed': 'adfo',
 };
 
 test('who gets each event', async () => {
@@ -169,6 +171,7 @@ test('who gets each event', async () => {
   await server.advance(7 * 60_000);
   await admin.call('updateOrg', s.org({ name: 'South' }));
   await admin.call('changeRole', { params: { ...s.params, userId: reporter.user.id }, body: { role: 'reporter' } });
+  await admin.call('updateMe', { body: { displayName: 'Ada' } });
   // Events keep their order, so one more for each socket shows that all before it have arrived.
   for (const [index, person] of s.people.entries()) {
     const { id } = await person.call('createOrg', { body: { name: 'Last' } });

@@ -1,10 +1,11 @@
 import { Migrator, sql, type Migration } from 'kysely';
 import { StartupError } from '../config/settings';
 import { initial } from './migrations/001-initial';
+import { readMarks } from './migrations/002-read-marks';
 import type { Db } from './tables';
 
 /** Append only: a released migration never changes. */
-const MIGRATIONS = { '001-initial': initial };
+const MIGRATIONS: Record<string, typeof initial> = { '001-initial': initial, '002-read-marks': readMarks };
 
 /** After a failure, close the database: that rolls back. */
 export async function migrate(db: Db, postgres: boolean): Promise<void> {

@@ -1,7 +1,8 @@
-import type { Destination, Role } from '@campus/domain/rules/access';
+import type { Destination, Role, Side } from '@campus/domain/rules/access';
 import type { ReportStatus } from '@campus/domain/rules/status';
 import type { Severity } from '@campus/domain/schemas/alert';
 import type { Escort } from '@campus/domain/schemas/escort';
+import type { ReportNews } from '@campus/domain/schemas/news';
 import type { LocationSource } from '@campus/domain/schemas/report';
 import type { Kysely } from 'kysely';
 
@@ -86,8 +87,6 @@ export interface ReportRow {
   locationOff: Flag;
   expectedPhotos: number;
   seenAt: number | null;
-  unreadByReporter: Flag;
-  unreadByStaff: Flag;
   /** When staff are mailed unless someone acknowledges first. */
   escalateAt: number | null;
   writtenAt: number;
@@ -103,6 +102,23 @@ export interface ReportChangeRow {
   status: ReportStatus | null;
   destination: Destination | null;
   createdAt: number;
+}
+
+/** The latest thing of its kind that one side of a report should read. It is unread for whoever has no mark as late. */
+export interface NewsRow {
+  reportId: string;
+  side: Side;
+  kind: ReportNews['kind'];
+  orgId: string;
+  at: number;
+}
+
+/** How far one person has had one side of a thread on screen. */
+export interface ReadMarkRow {
+  reportId: string;
+  side: Side;
+  userId: string;
+  upTo: number;
 }
 
 export interface MessageRow {
@@ -225,6 +241,8 @@ export interface Tables {
   places: PlaceRow;
   reports: ReportRow;
   report_changes: ReportChangeRow;
+  report_news: NewsRow;
+  read_marks: ReadMarkRow;
   messages: MessageRow;
   photos: PhotoRow;
   alerts: AlertRow;

@@ -1,15 +1,18 @@
-import type { Destination } from '@campus/domain/rules/access';
-import { REPORT_STATUSES, OPEN_STATUSES } from '@campus/domain/rules/status';
+import type { Destination, Side } from '@campus/domain/rules/access';
+import { OPEN_STATUSES } from '@campus/domain/rules/status';
 import type { Page } from '@campus/domain/schemas/common';
 import { sql } from 'kysely';
 import type { Db, StoredStatus } from '../database/tables';
 import { contains, fetchPage, NUMBER_THEN_ID, seek, type Order, type PageRequest } from './paging';
+import { unreadReportIds } from './reportNews';
 
 export interface ReportSelection {
   orgId: string;
   desks: readonly Destination[];
   statuses: readonly StoredStatus[];
   categoryId: string | undefined;
+  /** Only those that are unread for this person. */
+  unreadFor: { userId: string; side: Side } | undefined;
   /** Each word must be in the report's own text, or in the name of its category. */
   words: { word: string; categoryIds: string[] }[];
 }
@@ -17,9 +20,10 @@ export interface ReportSelection {
 const NEWEST_FIRST: Order = { by: ['reports.createdAt', 'reports.id'], cursor: NUMBER_THEN_ID, descending: true };
 const QUEUE: Order = { by: ['reports.queueRank', 'reports.id'], cursor: NUMBER_THEN_ID };
 
-function matching(db: Db, { orgId, categoryId, words }: ReportSelection) {
+function matching(db: Db, { orgId, categoryId, unreadFor, words }: ReportSelection) {
   let query = db.selectFrom('reports').where('orgId', '=', orgId);
   if (categoryId) query = query.where('categoryId', '=', categoryId);
+  if (unreadFor) query = query.where('id', 'in', unreadReportIds(db, orgId, unreadFor.userId, unreadFor.side));
   for (const { word, categoryIds } of words) {
     query = query.where((row) =>
       row.or([...categoryIds.map((id) => row('categoryId', '=', id)), contains('search', word)]),
@@ -68,11 +72,11 @@ export async function tallyReports(
   const mineOpen = await count(all.where('reporterId', '=', userId).where('status', 'in', OPEN_STATUSES));
   if (desks.length === 0) return { mineOpen, waiting: 0, unread: 0 };
   const atDesks = all.where('destination', 'in', desks);
-  const taken = REPORT_STATUSES.filter((status) => status !== 'submitted');
   return {
     mineOpen,
     waiting: await count(atDesks.where('status', '=', 'submitted')),
-    // A literal, so that the partial index applies.
-    unread: await count(atDesks.where('unreadByStaff', '=', sql.lit(1)).where('status', 'in', taken)),
+    unread: await count(
+      atDesks.where('id', 'in', unreadReportIds(db, orgId, userId, 'desk')).where('status', '!=', 'submitted'),
+    ),
   };
 }

@@ -91,6 +91,30 @@ export function changesOf(db: Db, reportId: string): Promise<NamedChange[]> {
 }
 
 export async function deleteThread(db: Db, reportId: string): Promise<void> {
-  await db.deleteFrom('messages').where('reportId', '=', reportId).execute();
-  await db.deleteFrom('report_changes').where('reportId', '=', reportId).execute();
+  for (const table of ['messages', 'report_changes', 'report_news', 'read_marks'] as const)
+    await db.deleteFrom(table).where('reportId', '=', reportId).execute();
+}
+
+/** The reporters in whose threads this user has written since that time. */
+export function reportersAnsweredBy(
+  db: Db,
+  userId: string,
+  since: number,
+): Promise<{ reporterId: string | null; orgId: string }[]> {
+  const written = db
+    .selectFrom('messages')
+    .select('reportId')
+    .where('authorId', '=', userId)
+    .where('createdAt', '>', since);
+  const changed = db
+    .selectFrom('report_changes')
+    .select('reportId')
+    .where('byId', '=', userId)
+    .where('createdAt', '>', since);
+  return db
+    .selectFrom('reports')
+    .select(['reporterId', 'orgId'])
+    .distinct()
+    .where('id', 'in', written.union(changed))
+    .execute();
 }

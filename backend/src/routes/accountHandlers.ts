@@ -1,4 +1,5 @@
 import { deleteAccount } from '../services/account/accountDeletion';
+import { getNews } from '../services/account/news';
 import * as passkeys from '../services/account/passkeys';
 import * as profile from '../services/account/profile';
 import * as sessions from '../services/account/sessions';
@@ -15,6 +16,7 @@ export const accountHandlers = {
   verifyCode: (context, { body }) => codes.verifyCode(context, body.email, body.code),
   signOut: (context, { caller }) => sessions.signOut(context, caller),
   getMe: (_context, { caller }) => sessions.userView(caller),
+  getNews: (context, { caller }) => getNews(context, caller),
   updateMe: (context, { caller, body }) => profile.rename(context, caller, body.displayName),
   setPushToken: (context, { caller, body }) => profile.setPushToken(context, caller, body.pushToken),
   deleteMe: (context, { caller }) => deleteAccount(context, caller),

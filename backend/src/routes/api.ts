@@ -27,8 +27,9 @@ const HANDLERS: Handlers = {
   ...escortHandlers,
 };
 
-/** What every phone asks for when it reconnects. No write, and nothing that shows staff an alarm, belongs here. */
+/** What every phone asks for when it reconnects. No write belongs here, and staff, who may have an alarm, go ahead. */
 const CATCH_UP = new Set<RouteName>([
+  'getNews',
   'listMyAlerts',
   'countReports',
   'listMyEscorts',
@@ -61,7 +62,7 @@ export function registerApi(app: FastifyInstance, context: Context, turnstile: T
       // Before the body is read, so that a stranger cannot make the server buffer anything.
       async onRequest(request, reply) {
         reply.header('cache-control', 'no-store');
-        if (CATCH_UP.has(name)) await turnstile('catchUp');
+        if (CATCH_UP.has(name) && !(request.query as { staff?: string }).staff) await turnstile('catchUp');
         if (route.open) return;
         request.caller = await authenticate(context, /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1]);
       },

@@ -1,6 +1,7 @@
 import * as desk from '../services/reports/deskActions';
 import * as messages from '../services/reports/messages';
 import * as photos from '../services/reports/photos';
+import { markReportSeen } from '../services/reports/readMarks';
 import * as reporter from '../services/reports/reporterActions';
 import { createReport } from '../services/reports/reportIntake';
 import * as reading from '../services/reports/reportReading';
@@ -19,8 +20,7 @@ export const reportHandlers = {
   changeStatus: (context, { caller, params, body }) => desk.changeStatus(context, caller, params.id, body),
   handOverReport: (context, { caller, params, body }) =>
     desk.handOverReport(context, caller, params.id, body.destination),
-  markReportSeen: (context, { caller, params, body }) =>
-    messages.markReportSeen(context, caller, params.id, body?.fromDesk),
+  markReportSeen: (context, { caller, params, body }) => markReportSeen(context, caller, params.id, body ?? {}),
   listMessages: (context, { caller, params, query }) => messages.listMessages(context, caller, params.id, query),
   postMessage: (context, { caller, params, body }) => messages.postMessage(context, caller, params.id, body),
 } satisfies Partial<Handlers>;

@@ -1,6 +1,6 @@
 import type { Server as HttpServer } from 'node:http';
 import { Refusal } from '@campus/domain/contract/errors';
-import type { ServerEvents } from '@campus/domain/contract/events';
+import type { ClientEvents, ServerEvents } from '@campus/domain/contract/events';
 import { desksOf } from '@campus/domain/rules/access';
 import { LIMITS } from '@campus/domain/rules/limits';
 import { Server, type Socket } from 'socket.io';
@@ -21,14 +21,17 @@ interface Identity {
   admission?: { rooms: string[]; accessChanges: number };
 }
 
-type NoEvents = Record<string, never>;
-type Client = Socket<NoEvents, ServerEvents, BetweenServers, Identity>;
+type Client = Socket<ClientEvents, ServerEvents, BetweenServers, Identity>;
 
 export interface Sockets extends Realtime {
   open(): Promise<void>;
   /** Clients take this for a lost connection, and keep trying to come back. */
   dropClients(): void;
   close(): Promise<void>;
+}
+
+function answerProbe(answer: unknown): void {
+  if (typeof answer === 'function') (answer as () => void)();
 }
 
 async function roomsOf({ db }: Context, userId: string): Promise<string[]> {
@@ -44,7 +47,7 @@ async function roomsOf({ db }: Context, userId: string): Promise<string[]> {
 
 /** The context comes late because it holds these sockets. */
 export function createSockets(httpServer: HttpServer, turnstile: Turnstile, getContext: () => Context): Sockets {
-  const io = new Server<NoEvents, ServerEvents, BetweenServers, Identity>({
+  const io = new Server<ClientEvents, ServerEvents, BetweenServers, Identity>({
     serveClient: false,
     maxHttpBufferSize: LIMITS.socketPayloadBytes,
     allowRequest({ socket }, allow) {
@@ -107,6 +110,7 @@ export function createSockets(httpServer: HttpServer, turnstile: Turnstile, getC
   io.on('connection', (socket) => {
     const { admission, ...identity } = socket.data;
     socket.data = identity;
+    socket.on('probe', answerProbe);
     void socket.join(admission?.rooms ?? []);
     // A change during the handshake found this socket in no room yet.
     if (admission?.accessChanges !== accessChanges) void recheck(socket);

@@ -1,4 +1,4 @@
-import type { Destination } from '../rules/access';
+import type { Destination, Side } from '../rules/access';
 import type { ReportStatus } from '../rules/status';
 import type { Alert } from '../schemas/alert';
 import type { Escort, EscortPoint } from '../schemas/escort';
@@ -18,7 +18,7 @@ interface EscortHint extends OrgHint {
 
 /** Which side of a report a copy of the event is for. Someone on both sides gets both copies. */
 interface Sided {
-  audience: 'reporter' | 'desk';
+  audience: Side;
 }
 
 /** An escort's room is its walker and its security desk. Only the desk's copy is a call to act. */
@@ -26,7 +26,7 @@ interface EscortSided {
   audience: 'walker' | 'desk';
 }
 
-/** Everything that the server emits, by name. Clients emit nothing: writes go over HTTP. */
+/** Everything that the server emits, by name. Writes go over HTTP. */
 export interface EventPayloads {
   'report:new': ReportHint & Sided & { destination: Destination };
   'report:status': ReportHint & Sided & { status: ReportStatus };
@@ -34,7 +34,7 @@ export interface EventPayloads {
   'report:updated': ReportHint & Sided;
   'report:handover': ReportHint & Sided & { destination: Destination };
   'report:withdrawn': ReportHint & Sided;
-  'message:new': ReportHint & Sided & { messageId: string; from: 'reporter' | 'desk' };
+  'message:new': ReportHint & Sided & { messageId: string; from: Side };
   /** The whole alert, so that thousands of phones need not ask for it. */
   'alert:new': Alert & { alertId: string };
   'alert:ended': Alert & { alertId: string };
@@ -46,7 +46,15 @@ export interface EventPayloads {
   'org:updated': OrgHint;
   /** This user joined, left or has a new role. */
   'membership:changed': OrgHint;
+  /** A member has a new name, or deleted their account. It does not say who. */
+  'names:changed': OrgHint;
 }
 
 export type EventName = keyof EventPayloads;
 export type ServerEvents = { [Name in EventName]: (payload: EventPayloads[Name]) => void };
+
+/** All that a client emits. */
+export interface ClientEvents {
+  /** Is answered at once, which shows that the connection is alive. */
+  probe: (answer: () => void) => void;
+}

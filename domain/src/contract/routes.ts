@@ -2,6 +2,7 @@ import * as account from '../schemas/account';
 import * as alert from '../schemas/alert';
 import { idParams as params, pageOf, pageQuery } from '../schemas/common';
 import * as escort from '../schemas/escort';
+import * as news from '../schemas/news';
 import * as org from '../schemas/organization';
 import * as place from '../schemas/place';
 import * as report from '../schemas/report';
@@ -30,6 +31,7 @@ export const ROUTES = {
   updateMe: { method: 'PATCH', path: '/me', body: account.profileRequest, response: account.userSchema, summary: 'Change my name' },
   deleteMe: { method: 'DELETE', path: '/me', summary: 'Delete my account' },
   setPushToken: { method: 'PUT', path: '/me/push-token', body: account.pushTokenRequest, summary: 'Store a push token on my memberships' },
+  getNews: { method: 'GET', path: '/me/news', query: news.newsQuery, response: news.newsSchema, summary: 'Catch up: my organizations, active alerts, alarms and unread news of reports' },
   listMyAlerts: { method: 'GET', path: '/me/alerts', query: alert.alertQuery, response: pageOf(alert.alertSchema), summary: 'List alerts of all my organizations, newest first' },
   listMyEscorts: { method: 'GET', path: '/me/escorts', response: pageOf(anEscort), summary: 'List my running escort, in any organization' },
 

@@ -4,6 +4,10 @@ export type Role = (typeof ROLES)[number];
 export const DESTINATIONS = ['security', 'facilities'] as const;
 export type Destination = (typeof DESTINATIONS)[number];
 
+/** The two ends of a report's thread. */
+export const SIDES = ['reporter', 'desk'] as const;
+export type Side = (typeof SIDES)[number];
+
 const DESKS: Record<Role, readonly Destination[]> = {
   reporter: [],
   dispatcher: ['security'],

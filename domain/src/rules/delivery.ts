@@ -1,6 +1,6 @@
 import type { Destination } from './access';
 import { isApproximate } from './geo';
-import type { ReportStatus } from './status';
+import { OPEN_STATUSES, type ReportStatus } from './status';
 import { MINUTE, SECOND } from './time';
 
 export const REQUEST_TIMEOUT_MS = 15 * SECOND;
@@ -31,10 +31,17 @@ export function isUndeliveredTooLong(report: { destination: Destination; written
   return report.destination === 'security' && now - report.writtenAt >= OFFER_CALL_UNDELIVERED_MS;
 }
 
-export function isUnseenTooLong(
-  report: { destination: Destination; status: ReportStatus; seenAt: string | null; createdAt: string },
-  now: number,
-): boolean {
-  const unseen = report.status === 'submitted' && !report.seenAt;
-  return report.destination === 'security' && unseen && now - Date.parse(report.createdAt) >= OFFER_CALL_UNSEEN_MS;
+interface Delivered {
+  destination: Destination;
+  status: ReportStatus;
+  seenAt: string | null;
+  unreadByStaff: boolean;
+  createdAt: string;
+}
+
+/** Whether security has left a report unopened: a waiting one, or one that another desk took up and handed over. */
+export function isUnseenTooLong(report: Delivered, now: number): boolean {
+  const waiting = report.status === 'submitted' || (report.unreadByStaff && OPEN_STATUSES.includes(report.status));
+  const late = now - Date.parse(report.createdAt) >= OFFER_CALL_UNSEEN_MS;
+  return report.destination === 'security' && waiting && !report.seenAt && late;
 }

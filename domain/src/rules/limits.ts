@@ -34,6 +34,9 @@ export const LIMITS = {
   jsonBytes: 128 * 1024,
   jsonDepth: 16,
   socketPayloadBytes: 4 * 1024,
+  /** Of one side's unread news, the newest that a catch-up lists. */
+  newsItems: 100,
+  newsText: 140,
   pageSize: 200,
   defaultPageSize: 50,
 } as const;

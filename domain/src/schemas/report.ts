@@ -18,7 +18,7 @@ import {
 import { closedList } from './tolerance';
 
 /** An unknown status is shown as the one that promises least. */
-const statusSchema = closedList(REPORT_STATUSES, 'submitted');
+export const statusSchema = closedList(REPORT_STATUSES, 'submitted');
 export const locationSourceSchema = closedList(['gps', 'pin', 'place'], 'gps');
 export type LocationSource = z.infer<typeof locationSourceSchema>;
 
@@ -65,9 +65,10 @@ export const reportSchema = z.object({
   photos: z.array(photoSchema),
   /** How many photos the report will have once all have arrived. */
   expectedPhotos: z.number(),
-  /** When staff first opened it. */
+  /** When staff at its present desk first had it on screen. */
   seenAt: instant.nullable(),
   unreadByReporter: z.boolean(),
+  /** A reply or hand-over that the caller has not read. For the reporter: one that nobody at the desk has. */
   unreadByStaff: z.boolean(),
   writtenAt: instant,
   createdAt: instant,
@@ -82,7 +83,13 @@ const reportChangeSchema = z.discriminatedUnion('kind', [
 ]);
 export type ReportChange = z.infer<typeof reportChangeSchema>;
 
-export const reportDetailSchema = reportSchema.extend({ history: z.array(reportChangeSchema) });
+export const reportDetailSchema = reportSchema.extend({
+  history: z.array(reportChangeSchema),
+  /** How far the caller has read, on each side. Null before their first look. */
+  readUpTo: z.object({ reporter: instant.nullable(), desk: instant.nullable() }),
+  /** The reporter is no longer a member, so no reply reaches them. Never set for a hidden name, which it would betray. */
+  reporterLeft: z.boolean(),
+});
 export type ReportDetail = z.infer<typeof reportDetailSchema>;
 
 /** Phones state ages, not times, so that a wrong phone clock cannot misdate a report. */
@@ -145,6 +152,8 @@ export const reportQuery = pageQuery.extend({
   status: z.enum([...REPORT_STATUSES, 'open', 'withdrawn']).optional(),
   destination: destinationSchema.optional(),
   categoryId: idSchema.optional(),
+  /** Only reports with a reply or hand-over that the caller has not read. */
+  unread: z.stringbool().optional(),
   /** Matches text, category name, place, and floor or room. */
   q: typedText('The search', LIMITS.search).optional(),
 });
@@ -154,7 +163,7 @@ export const reportCountsSchema = z.object({
   mineOpen: z.number(),
   /** Reports at the caller's desks that are still `submitted`. */
   waiting: z.number(),
-  /** Other reports at the caller's desks with an unread reply. */
+  /** Other reports at the caller's desks with a reply or hand-over that the caller has not read. */
   unread: z.number(),
 });
 
@@ -165,13 +174,16 @@ export const photoAttachment = z.object({ fileRef: idSchema });
 
 /** Staff act as the reporter on a report of their own, unless they say that they are at the desk. */
 const fromDesk = z.boolean().optional();
-export const seenRequest = z.object({ fromDesk }).nullish();
+/** `upTo` is the time up to which the thread has been on screen. Left out, it is the whole thread. */
+export const seenRequest = z.object({ fromDesk, upTo: instant.optional() }).nullish();
 
 export const messageSchema = z.object({
   id: idSchema,
   reportId: idSchema,
   authorId: idSchema.nullable(),
   authorName: z.string(),
+  /** On the caller's own messages only. */
+  clientId: z.string().nullable(),
   /** `reporter` for all that the report's writer posts as such, whatever their role. So an unknown role is staff. */
   authorRole: closedList(ROLES, 'dispatcher'),
   text: z.string(),

@@ -8,13 +8,13 @@ import { deleteUser, lockUserForDeletion } from '../../repository/users';
 import type { Caller, Context } from '../context';
 import { requireFreeToLeave } from '../organizations/members';
 import { sweepPhotos } from '../reports/photos';
-import { lockOrgsOf } from './profile';
+import { lockOrgsOf, nameAnnouncer } from './profile';
 import { reportAnnouncer } from '../reports/reportAccess';
 import { emptyReport } from '../reports/reporterActions';
 
 export async function deleteAccount(context: Context, { id: userId }: Caller): Promise<void> {
   const withdrawn: NamedReport[] = [];
-  await context.db.transaction().execute(async (tx) => {
+  const announceName = await context.db.transaction().execute(async (tx) => {
     await lockOrgsOf(tx, userId);
     await lockUserForDeletion(tx, userId);
     if (await isWalking(tx, userId)) throw new Refusal('escort_running');
@@ -28,8 +28,11 @@ export async function deleteAccount(context: Context, { id: userId }: Caller): P
     }
     await discardLooseUploads(tx, userId);
     await eraseTrails(tx, { userId });
+    const announce = await nameAnnouncer(context, tx, userId);
     await deleteUser(tx, userId);
+    return announce;
   });
+  announceName();
   for (const report of withdrawn) reportAnnouncer(context, report, null)('report:withdrawn', {});
   await context.realtime.refreshAccess(userId);
   await sweepPhotos(context);

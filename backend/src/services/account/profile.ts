@@ -1,25 +1,46 @@
+import { DESTINATIONS } from '@campus/domain/rules/access';
+import { DAY } from '@campus/domain/rules/time';
 import type { User } from '@campus/domain/schemas/account';
 import { saveMember, savePushToken, membershipsOf } from '../../repository/members';
 import { lockOrg } from '../../repository/orgs';
+import { reportersAnsweredBy } from '../../repository/reports';
 import { renameUser } from '../../repository/users';
 import type { Db } from '../../database/tables';
 import { found } from '../organizations/access';
-import type { Caller, Context } from '../context';
+import { rooms, type Caller, type Context } from '../context';
 import { userView } from './sessions';
+
+/** An older thread is not taken to be on anyone's screen. It shows the new name when it is next opened. */
+const THREAD_OPEN_MS = DAY;
 
 /** Locks in the order of their ids, so that two such transactions cannot wait for each other. */
 export async function lockOrgsOf(tx: Db, userId: string): Promise<void> {
   for (const { orgId } of await membershipsOf(tx, userId)) await lockOrg(tx, orgId);
 }
 
-export function rename({ db }: Context, caller: Caller, displayName: string): Promise<User> {
-  return db.transaction().execute(async (tx) => {
+/** Gives the function that, after the commit, tells the screens that may be showing this user's name. */
+export async function nameAnnouncer({ clock, realtime }: Context, tx: Db, userId: string): Promise<() => void> {
+  const memberships = await membershipsOf(tx, userId);
+  const answered = await reportersAnsweredBy(tx, userId, clock.now() - THREAD_OPEN_MS);
+  return () => {
+    for (const { orgId } of memberships) {
+      const reporters = answered.flatMap((report) => (report.orgId === orgId && report.reporterId) || []);
+      const desks = DESTINATIONS.map((desk) => rooms.desk(orgId, desk));
+      realtime.emit([...desks, ...[userId, ...reporters].map(rooms.user)], 'names:changed', { orgId });
+    }
+  };
+}
+
+export async function rename(context: Context, caller: Caller, displayName: string): Promise<User> {
+  const { user, announce } = await context.db.transaction().execute(async (tx) => {
     await lockOrgsOf(tx, caller.id);
     const user = found(await renameUser(tx, caller.id, displayName));
     for (const membership of await membershipsOf(tx, user.id))
       await saveMember(tx, { ...membership, userId: user.id, displayName, email: user.email });
-    return userView(user);
+    return { user, announce: await nameAnnouncer(context, tx, user.id) };
   });
+  announce();
+  return userView(user);
 }
 
 export function setPushToken({ db }: Context, caller: Caller, pushToken: string): Promise<void> {

@@ -18,6 +18,8 @@ import { changeOrg, requireMembership, found } from '../organizations/access';
 import { rooms, type Caller, type Context } from '../context';
 import { epochOf, iso } from '../instants';
 
+type AlertQuery = z.output<typeof alertQuery>;
+
 function alertView({
   id,
   orgId,
@@ -42,18 +44,23 @@ function alertView({
   };
 }
 
+export async function alertsOf({ db, clock }: Context, orgIds: string[], query: AlertQuery): Promise<Page<Alert>> {
+  if (orgIds.length === 0) return { items: [], nextCursor: null };
+  return mapPage(await pageAlerts(db, orgIds, query, clock.now()), alertView);
+}
+
 /** Of one organization, or of all the caller's. */
 export async function listAlerts(
-  { db, clock }: Context,
+  context: Context,
   caller: Caller,
-  query: z.output<typeof alertQuery>,
+  query: AlertQuery,
   orgId?: string,
 ): Promise<Page<Alert>> {
+  const { db } = context;
   const orgIds = orgId
     ? [(await requireMembership(db, caller, orgId)).id]
     : (await membershipsOf(db, caller.id)).map((membership) => membership.orgId);
-  if (orgIds.length === 0) return { items: [], nextCursor: null };
-  return mapPage(await pageAlerts(db, orgIds, query, clock.now()), alertView);
+  return alertsOf(context, orgIds, query);
 }
 
 export async function sendAlert(

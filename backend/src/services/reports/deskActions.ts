@@ -4,8 +4,10 @@ import { acceptsMessages, nextStatuses, STATUS_LABELS, type ReportStatus } from 
 import type { ReportDetail, statusChange } from '@campus/domain/schemas/report';
 import type * as z from 'zod';
 import { newId } from '../../gateways/secrets';
+import { deleteNews, deleteReadNews } from '../../repository/reportNews';
 import { changesOf, insertChange, saveReport } from '../../repository/reports';
 import type { Caller, Context } from '../context';
+import { addNews } from './readMarks';
 import { editReport } from './reportAccess';
 import { escalationTime } from './reportIntake';
 import { reportDetail } from './reportViews';
@@ -20,7 +22,8 @@ export function changeStatus(
   id: string,
   { status, from }: z.output<typeof statusChange>,
 ): Promise<ReportDetail> {
-  return editReport(context, caller, id, async ({ tx, report, mine, atDesk, now, announce }) => {
+  return editReport(context, caller, id, async (open) => {
+    const { tx, report, atDesk, now, announce } = open;
     requireDesk(atDesk);
     const current = report.status as ReportStatus;
     const overtaken = from !== undefined && from !== current;
@@ -37,8 +40,11 @@ export function changeStatus(
     }
     await insertChange(tx, { id: newId(), reportId: id, byId: caller.id, status, destination: null, createdAt: now });
     const changed = await saveReport(tx, report, { status, escalateAt: null, updatedAt: now });
+    await addNews(tx, report, 'reporter', 'status', now);
+    await deleteNews(tx, { reportId: id, side: 'desk', kind: 'new' });
+    await deleteReadNews(tx, 'desk', { reportId: id });
     announce('report:status', { status });
-    return reportDetail(tx, { report: changed, mine, atDesk });
+    return reportDetail(tx, { ...open, report: changed });
   });
 }
 
@@ -50,13 +56,15 @@ export function handOverReport(context: Context, caller: Caller, id: string, des
       throw new Refusal('wrong_status', 'A closed report cannot be handed over.');
     const waiting = report.status === 'submitted';
     await insertChange(tx, { id: newId(), reportId: id, byId: caller.id, status: null, destination, createdAt: now });
-    // Marks a report that is past Submitted as unread, since nothing else would put it on the new desk's badge.
+    // Nobody at the new desk has seen it.
     await saveReport(tx, report, {
       destination,
+      seenAt: null,
       escalateAt: waiting ? escalationTime(destination, now) : null,
-      unreadByStaff: waiting ? report.unreadByStaff : 1,
       updatedAt: now,
     });
+    await deleteNews(tx, { reportId: id, side: 'desk', kind: 'new' });
+    await addNews(tx, report, 'desk', 'handover', now);
     announce('report:handover', { destination }, DESTINATIONS);
   });
 }

@@ -12,6 +12,7 @@ import { photosOfReports } from '../../repository/photos';
 import { saveReport } from '../../repository/reports';
 import type { Caller, Context } from '../context';
 import { takeUpload } from './photos';
+import { addNews } from './readMarks';
 import { editReport, openReport, sideOf } from './reportAccess';
 import { messageView } from './reportViews';
 
@@ -54,24 +55,9 @@ export async function postMessage(
     await insertMessage(tx, message);
     const target = { orgId: org.id, uploaderId: caller.id, reportId: id, messageId: message.id, position: 0 };
     const photos = input.fileRef ? [await takeUpload(tx, { ...target, id: input.fileRef })] : [];
-    await saveReport(tx, report, { [from === 'desk' ? 'unreadByReporter' : 'unreadByStaff']: 1, updatedAt: now });
+    await saveReport(tx, report, { updatedAt: now });
+    await addNews(tx, report, from === 'desk' ? 'reporter' : 'desk', 'reply', now);
     announce('message:new', { messageId: message.id, from });
     return messageView(open, { ...message, authorName: caller.displayName }, photos);
-  });
-}
-
-/** Announces only a change, since each announcement makes open threads mark themselves seen again. */
-export function markReportSeen(
-  context: Context,
-  caller: Caller,
-  id: string,
-  fromDesk: boolean | undefined,
-): Promise<void> {
-  return editReport(context, caller, id, async (open) => {
-    const { tx, report, now, announce } = open;
-    const byDesk = sideOf(open, fromDesk) === 'desk';
-    if (byDesk ? report.seenAt !== null && !report.unreadByStaff : !report.unreadByReporter) return;
-    await saveReport(tx, report, byDesk ? { seenAt: report.seenAt ?? now, unreadByStaff: 0 } : { unreadByReporter: 0 });
-    announce('report:updated', {});
   });
 }

@@ -1,6 +1,6 @@
 import { Refusal } from '@campus/domain/contract/errors';
 import type { EventPayloads } from '@campus/domain/contract/events';
-import { worksAt, type Destination, type Role } from '@campus/domain/rules/access';
+import { worksAt, type Destination, type Role, type Side } from '@campus/domain/rules/access';
 import type { Db } from '../../database/tables';
 import { findMember } from '../../repository/members';
 import type { MemberOrg } from '../../repository/orgs';
@@ -11,6 +11,7 @@ import { rooms, type Caller, type Context } from '../context';
 /** A report, with the sides from which one caller may see it. Staff who wrote it are on both. */
 export interface ReportAccess {
   report: NamedReport;
+  callerId: string;
   mine: boolean;
   atDesk: boolean;
 }
@@ -20,7 +21,12 @@ export interface OpenReport extends ReportAccess {
 }
 
 export function accessTo(report: NamedReport, caller: Caller, role: Role): ReportAccess {
-  return { report, mine: report.reporterId === caller.id, atDesk: worksAt(role, report.destination) };
+  return {
+    report,
+    callerId: caller.id,
+    mine: report.reporterId === caller.id,
+    atDesk: worksAt(role, report.destination),
+  };
 }
 
 export async function openReport(db: Db, caller: Caller, id: string): Promise<OpenReport> {
@@ -33,7 +39,7 @@ export async function openReport(db: Db, caller: Caller, id: string): Promise<Op
 }
 
 /** Staff act as the reporter on a report of their own, unless they say that they are at the desk. */
-export function sideOf({ mine, atDesk }: ReportAccess, fromDesk: boolean | undefined): 'reporter' | 'desk' {
+export function sideOf({ mine, atDesk }: ReportAccess, fromDesk: boolean | undefined): Side {
   return atDesk && (fromDesk || !mine) ? 'desk' : 'reporter';
 }
 

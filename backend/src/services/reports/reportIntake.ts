@@ -12,8 +12,10 @@ import { requireMembership } from '../organizations/access';
 import { addressAt } from '../places/addresses';
 import type { Caller, Context } from '../context';
 import { takeUpload } from './photos';
+import { addNews } from './readMarks';
+import { NOTHING_READ } from './readState';
 import { openReport, accessTo, reportAnnouncer } from './reportAccess';
-import { reportDetail, reportView } from './reportViews';
+import { detailView, reportDetail } from './reportViews';
 
 type Position = Pick<ReportRow, 'lat' | 'lon' | 'address' | 'accuracyM' | 'locationSource' | 'locatedAt'>;
 type PositionInput = Pick<NewReport, 'lat' | 'lon' | 'accuracyM' | 'locationSource' | 'locatedAgoMs' | 'writtenAgoMs'>;
@@ -74,8 +76,6 @@ async function acceptReport(context: Context, caller: Caller, org: MemberOrg, in
     locationOff: flag(input.locationOff && input.lat == null),
     expectedPhotos: Math.max(input.expectedPhotos ?? 0, fileRefs.length),
     seenAt: null,
-    unreadByReporter: 0,
-    unreadByStaff: 0,
     escalateAt: escalationTime(destination, now),
     writtenAt: now - (input.writtenAgoMs ?? 0),
     createdAt: now,
@@ -83,8 +83,9 @@ async function acceptReport(context: Context, caller: Caller, org: MemberOrg, in
   };
 
   const photos: PhotoRow[] = [];
-  const store = async (tx: Db): Promise<void> => {
+  await db.transaction().execute(async (tx) => {
     if (!(await insertReport(tx, report))) throw new Refusal('conflict');
+    await addNews(tx, report, 'desk', 'new', now);
     for (const [position, id] of fileRefs.entries()) {
       photos.push(
         await takeUpload(tx, {
@@ -97,12 +98,16 @@ async function acceptReport(context: Context, caller: Caller, org: MemberOrg, in
         }),
       );
     }
-  };
-  await (fileRefs.length > 0 ? db.transaction().execute(store) : store(db));
+  });
 
   reportAnnouncer(context, report, caller.id)('report:new', { destination });
   const named = { ...report, categoryName: category.name, reporterName: caller.displayName };
-  return { ...reportView(accessTo(named, caller, org.role), photos), history: [] };
+  return detailView(accessTo(named, caller, org.role), {
+    photos,
+    read: NOTHING_READ,
+    changes: [],
+    reporterLeft: false,
+  });
 }
 
 export async function createReport(

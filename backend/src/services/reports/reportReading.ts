@@ -11,6 +11,7 @@ import { pageOwnReports, pageQueue, tallyReports, type ReportSelection } from '.
 import { findReports } from '../../repository/reports';
 import { requireMembership } from '../organizations/access';
 import type { Caller, Context } from '../context';
+import { readStateOf } from './readState';
 import { openReport, accessTo } from './reportAccess';
 import { reportDetail, reportView } from './reportViews';
 
@@ -32,7 +33,8 @@ export async function listReports(
     categoryIds: categories.filter(({ name }) => foldForSearch(name).includes(word)).map(({ id }) => id),
   }));
   const statuses = status === undefined ? REPORT_STATUSES : status === 'open' ? OPEN_STATUSES : [status];
-  const selection: ReportSelection = { orgId, desks, statuses, categoryId, words };
+  const unreadFor = query.unread ? ({ userId: caller.id, side: queue ? 'desk' : 'reporter' } as const) : undefined;
+  const selection: ReportSelection = { orgId, desks, statuses, categoryId, unreadFor, words };
   const { items, nextCursor } = await (queue
     ? pageQueue(db, selection, query)
     : pageOwnReports(db, caller.id, selection, query));
@@ -40,11 +42,12 @@ export async function listReports(
 
   const ids = items.map(({ id }) => id);
   const photos = await photosOfReports(db, ids);
+  const read = await readStateOf(db, ids);
   const reports = (await findReports(db, ids))
     // One may have been handed over or withdrawn since its id was read.
     .filter((report) => desks.includes(report.destination) && selection.statuses.includes(report.status))
     .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
-  return { items: reports.map((report) => reportView(accessTo(report, caller, role), photos)), nextCursor };
+  return { items: reports.map((report) => reportView(accessTo(report, caller, role), photos, read)), nextCursor };
 }
 
 export async function countReports(

@@ -1,10 +1,13 @@
-import { DELETED_USER_NAME, HIDDEN_REPORTER_NAME } from '@campus/domain/rules/access';
+import { DELETED_USER_NAME, HIDDEN_REPORTER_NAME, type Side } from '@campus/domain/rules/access';
 import type { Message, Photo, Report, ReportChange, ReportDetail } from '@campus/domain/schemas/report';
 import type { Db, PhotoRow } from '../../database/tables';
+import { findMember } from '../../repository/members';
 import type { NamedMessage } from '../../repository/messages';
 import { photosOfReports } from '../../repository/photos';
+import { UNREAD_KINDS } from '../../repository/reportNews';
 import { changesOf, type NamedChange } from '../../repository/reports';
 import { iso } from '../instants';
+import { readStateOf, type ReadState } from './readState';
 import type { ReportAccess } from './reportAccess';
 
 function photoView({ id, reportId, messageId, width, height }: PhotoRow): Photo {
@@ -22,11 +25,13 @@ export function ownPhotos(reportId: string, photos: PhotoRow[]): PhotoRow[] {
   return photos.filter((photo) => photo.reportId === reportId && photo.messageId === null);
 }
 
-export function reportView(access: ReportAccess, photos: PhotoRow[]): Report {
-  const { report, mine } = access;
+export function reportView(access: ReportAccess, photos: PhotoRow[], read: ReadState): Report {
+  const { report, callerId, mine, atDesk } = access;
   const { id, orgId, clientId, categoryId, categoryName, destination, text, status } = report;
   const { lat, lon, address, accuracyM, locationSource, locationNote, expectedPhotos } = report;
   const reporter = reporterOf(access);
+  const isUnread = (side: Side, userId?: string): boolean =>
+    read.unread(id, side, userId).some(({ kind }) => UNREAD_KINDS.includes(kind));
   return {
     id,
     orgId,
@@ -52,8 +57,8 @@ export function reportView(access: ReportAccess, photos: PhotoRow[]): Report {
     photos: ownPhotos(id, photos).map(photoView),
     expectedPhotos,
     seenAt: iso(report.seenAt),
-    unreadByReporter: report.unreadByReporter === 1,
-    unreadByStaff: report.unreadByStaff === 1,
+    unreadByReporter: isUnread('reporter'),
+    unreadByStaff: isUnread('desk', atDesk ? callerId : undefined),
     writtenAt: iso(report.writtenAt),
     createdAt: iso(report.createdAt),
     updatedAt: iso(report.updatedAt),
@@ -66,12 +71,31 @@ function changeViews({ id, byName, createdAt, status, destination }: NamedChange
   return destination ? [{ ...made, kind: 'handover', destination }] : [];
 }
 
-export async function reportDetail(db: Db, access: ReportAccess): Promise<ReportDetail> {
-  const { id } = access.report;
+interface DetailParts {
+  photos: PhotoRow[];
+  read: ReadState;
+  changes: NamedChange[];
+  reporterLeft: boolean;
+}
+
+export function detailView(access: ReportAccess, { photos, read, changes, reporterLeft }: DetailParts): ReportDetail {
+  const markOf = (side: Side): string | null => iso(read.markOf(access.report.id, side, access.callerId));
   return {
-    ...reportView(access, await photosOfReports(db, [id])),
-    history: (await changesOf(db, id)).flatMap(changeViews),
+    ...reportView(access, photos, read),
+    history: changes.flatMap(changeViews),
+    readUpTo: { reporter: markOf('reporter'), desk: markOf('desk') },
+    reporterLeft,
   };
+}
+
+export async function reportDetail(db: Db, access: ReportAccess): Promise<ReportDetail> {
+  const { id, orgId, reporterId, anonymous } = access.report;
+  return detailView(access, {
+    photos: await photosOfReports(db, [id]),
+    read: await readStateOf(db, [id]),
+    changes: await changesOf(db, id),
+    reporterLeft: !anonymous && !access.mine && !(reporterId && (await findMember(db, orgId, reporterId))),
+  });
 }
 
 export function messageView(access: ReportAccess, message: NamedMessage, photos: PhotoRow[]): Message {
@@ -87,6 +111,7 @@ export function messageView(access: ReportAccess, message: NamedMessage, photos:
     authorId: author.id,
     authorName: author.name,
     authorRole,
+    clientId: message.authorId === access.callerId ? message.clientId : null,
     text,
     photo: photo ? photoView(photo) : null,
     createdAt: iso(message.createdAt),

@@ -32,7 +32,8 @@ export function amendReport(
   id: string,
   { fix, expectedPhotos }: z.output<typeof reportAmendment>,
 ): Promise<ReportDetail> {
-  return editReport(context, caller, id, async ({ tx, report, org, mine, atDesk, now, announce }) => {
+  return editReport(context, caller, id, async (open) => {
+    const { tx, report, org, mine, now, announce } = open;
     requireReporter(mine);
     const takesFix = fix && acceptsFix(report, now - fix.locatedAgoMs);
     const arrived = ownPhotos(id, await photosOfReports(tx, [id])).length;
@@ -42,15 +43,16 @@ export function amendReport(
       updatedAt: now,
     });
     announce('report:updated', {});
-    return reportDetail(tx, { report: amended, mine, atDesk });
+    return reportDetail(tx, { ...open, report: amended });
   });
 }
 
 export function attachPhoto(context: Context, caller: Caller, id: string, fileRef: string): Promise<ReportDetail> {
-  return editReport(context, caller, id, async ({ tx, report, mine, atDesk, now, announce }) => {
+  return editReport(context, caller, id, async (open) => {
+    const { tx, report, mine, now, announce } = open;
     requireReporter(mine);
     const photos = ownPhotos(id, await photosOfReports(tx, [id]));
-    if (photos.some((photo) => photo.id === fileRef)) return reportDetail(tx, { report, mine, atDesk });
+    if (photos.some((photo) => photo.id === fileRef)) return reportDetail(tx, open);
     if (photos.length >= LIMITS.photosPerReport) throw new Refusal('too_many_photos');
     await takeUpload(tx, {
       id: fileRef,
@@ -65,7 +67,7 @@ export function attachPhoto(context: Context, caller: Caller, id: string, fileRe
       updatedAt: now,
     });
     announce('report:updated', {});
-    return reportDetail(tx, { report: changed, mine, atDesk });
+    return reportDetail(tx, { ...open, report: changed });
   });
 }
 
@@ -80,8 +82,6 @@ export async function emptyReport(tx: Db, report: NamedReport, now: number): Pro
     locationNote: null,
     locationOff: 0,
     expectedPhotos: 0,
-    unreadByReporter: 0,
-    unreadByStaff: 0,
     escalateAt: null,
     updatedAt: now,
   });

@@ -1,3 +1,4 @@
+import { allPages } from '@campus/domain/contract/pages';
 import type { Passkey } from '@campus/domain/schemas/account';
 import {
   useMutation,
@@ -7,7 +8,6 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { api } from '@/services/api/api';
-import { allPages } from '@/services/api/pages';
 import { registerPasskey, signInWithPasskey } from '@/services/passkeys/passkeys';
 import { saveSession } from '@/services/session/credentials';
 

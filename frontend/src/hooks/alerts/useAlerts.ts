@@ -1,3 +1,4 @@
+import { allPages } from '@campus/domain/contract/pages';
 import { isExpired, newestFirst } from '@campus/domain/rules/alertLife';
 import { MINUTE, SECOND } from '@campus/domain/rules/time';
 import type { Alert, newAlert } from '@campus/domain/schemas/alert';
@@ -14,7 +15,6 @@ import type * as z from 'zod';
 import type { Paged } from '@/components/common/PagedList';
 import { announceOnce, withdrawNotice } from '@/services/alerts/announce';
 import { api } from '@/services/api/api';
-import { allPages } from '@/services/api/pages';
 import { inBackground } from '@/utils/inBackground';
 import { useAccount } from '../account/useAccount';
 import { useNow } from '../device/useNow';

@@ -1,3 +1,4 @@
+import { allPages } from '@campus/domain/contract/pages';
 import { isSecurityStaff } from '@campus/domain/rules/access';
 import { LIMITS } from '@campus/domain/rules/limits';
 import { FAST_INTERVAL_MS } from '@campus/domain/rules/pointCadence';
@@ -14,7 +15,6 @@ import {
 } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { api } from '@/services/api/api';
-import { allPages } from '@/services/api/pages';
 import { unacknowledged, watchOrder, withEscort, withPoints } from '@/services/escort/deskList';
 import { received, type Received } from '@/services/escort/walk';
 import { inBackground } from '@/utils/inBackground';

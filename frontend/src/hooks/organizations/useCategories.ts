@@ -1,7 +1,7 @@
+import { allPages } from '@campus/domain/contract/pages';
 import type { Category } from '@campus/domain/schemas/organization';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '@/services/api/api';
-import { allPages } from '@/services/api/pages';
 import { useOrg } from './useOrgs';
 
 export const CATEGORIES_KEY = ['categories'];

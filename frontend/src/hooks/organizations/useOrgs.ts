@@ -1,3 +1,4 @@
+import { allPages } from '@campus/domain/contract/pages';
 import type { Organization } from '@campus/domain/schemas/organization';
 import {
   useMutation,
@@ -8,7 +9,6 @@ import {
 } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { api } from '@/services/api/api';
-import { allPages } from '@/services/api/pages';
 import { changePreferences } from '@/store/sessionStore';
 
 export const ORGS_KEY = ['orgs'];

@@ -1,9 +1,9 @@
+import { allPages } from '@campus/domain/contract/pages';
 import { LIMITS } from '@campus/domain/rules/limits';
 import { type ImportResult, type newPlace, type Place, placeSchema } from '@campus/domain/schemas/place';
 import { useMutation, type UseMutationResult, useQuery, useQueryClient } from '@tanstack/react-query';
 import * as z from 'zod';
 import { api } from '@/services/api/api';
-import { allPages } from '@/services/api/pages';
 import type { PickedDocument } from '@/services/files/pickDocument';
 import { cacheStore } from '@/services/storage/cacheStore';
 import { inBackground } from '@/utils/inBackground';

@@ -1,10 +1,10 @@
+import { allPages } from '@campus/domain/contract/pages';
 import type { Message, Report } from '@campus/domain/schemas/report';
 import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import type { Side } from '@/components/reports/wording';
 import { api } from '@/services/api/api';
 import { NetworkFailure } from '@/services/api/failures';
-import { allPages } from '@/services/api/pages';
 import { pickFromGallery } from '@/services/media/gallery';
 import { attachToDraft, changeDraft, postReply, replyDrafts, type Reply } from '@/services/reports/replies';
 import { refresh, refreshReport, REPORT_KEYS } from '@/services/reports/reportCache';

@@ -1,6 +1,7 @@
-import { LIMITS } from '@campus/domain/rules/limits';
-import type { Page } from '@campus/domain/schemas/common';
+import { LIMITS } from '../rules/limits';
+import type { Page } from '../schemas/common';
 
+/** Reads a list to its end. */
 export async function allPages<Item>(
   fetchPage: (query: { cursor?: string; limit: number }) => Promise<Page<Item>>,
 ): Promise<Item[]> {

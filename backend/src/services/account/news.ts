@@ -1,0 +1,53 @@
+import { allPages } from '@campus/domain/contract/pages';
+import { desksOf, isSecurityStaff, isStaff } from '@campus/domain/rules/access';
+import { LIMITS } from '@campus/domain/rules/limits';
+import type { News, ReportNews } from '@campus/domain/schemas/news';
+import type { Organization } from '@campus/domain/schemas/organization';
+import type { Db } from '../../database/tables';
+import { listUnreadNews, type NamedNews } from '../../repository/reportNews';
+import { alertsOf } from '../alerts/alerts';
+import type { Caller, Context } from '../context';
+import { listAlarms } from '../escorts/escortDesk';
+import { iso } from '../instants';
+import { listOrgs } from '../organizations/orgs';
+import { userView } from './sessions';
+
+function newsView({ text, replyText, status, at, ...news }: NamedNews): ReportNews[] {
+  const start = Array.from(replyText ?? text)
+    .slice(0, LIMITS.newsText)
+    .join('');
+  return status === 'withdrawn' ? [] : [{ ...news, status, at: iso(at), text: start }];
+}
+
+async function reportNewsOf(
+  db: Db,
+  userId: string,
+  orgs: Organization[],
+): Promise<Pick<News, 'reports' | 'omittedUpTo'>> {
+  if (orgs.length === 0) return { reports: [], omittedUpTo: null };
+  const limit = LIMITS.newsItems;
+  const own = await listUnreadNews(db, userId, { orgIds: orgs.map(({ id }) => id) }, limit);
+  const atDesks: NamedNews[] = [];
+  for (const { id, role } of orgs.filter(({ role }) => isStaff(role)))
+    atDesks.push(...(await listUnreadNews(db, userId, { orgId: id, desks: desksOf(role) }, limit + 1)));
+  atDesks.sort((a, b) => b.at - a.at);
+  return {
+    reports: [...own, ...atDesks.slice(0, limit)].flatMap(newsView),
+    omittedUpTo: iso(atDesks[limit]?.at ?? null),
+  };
+}
+
+/** One answer with all that a device compares with what it has announced. */
+export async function getNews(context: Context, caller: Caller): Promise<News> {
+  const orgs = await allPages((page) => listOrgs(context, caller, page));
+  const orgIds = orgs.map(({ id }) => id);
+  const guards = orgs.some(({ role }) => isSecurityStaff(role));
+  return {
+    user: userView(caller),
+    orgs,
+    alerts: await allPages((page) => alertsOf(context, orgIds, { ...page, active: true })),
+    alarms: guards ? await allPages((page) => listAlarms(context, caller, page)) : [],
+    ...(await reportNewsOf(context.db, caller.id, orgs)),
+    serverTime: iso(context.clock.now()),
+  };
+}

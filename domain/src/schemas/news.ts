@@ -1,0 +1,42 @@
+import * as z from 'zod';
+import { SIDES } from '../rules/access';
+import { userSchema } from './account';
+import { alertSchema } from './alert';
+import { destinationSchema, idSchema, instant } from './common';
+import { escortSchema } from './escort';
+import { organizationSchema } from './organization';
+import { statusSchema } from './report';
+
+/** The latest thing of its kind that happened to a report, and that the caller has not read. */
+const reportNewsSchema = z.object({
+  reportId: idSchema,
+  orgId: idSchema,
+  side: z.enum(SIDES),
+  kind: z.enum(['new', 'handover', 'reply', 'status']),
+  at: instant,
+  categoryName: z.string(),
+  destination: destinationSchema,
+  status: statusSchema,
+  /** The start of the reply, or else of the report. */
+  text: z.string(),
+});
+export type ReportNews = z.infer<typeof reportNewsSchema>;
+
+/** All that a device must tell its user of, in every organization. */
+export const newsSchema = z.object({
+  serverTime: instant,
+  user: userSchema,
+  orgs: z.array(organizationSchema),
+  /** Active ones, newest first. */
+  alerts: z.array(alertSchema),
+  /** Unacknowledged ones at the caller's security desks. */
+  alarms: z.array(escortSchema),
+  /** Of the caller's own reports, then of their desks, each newest first. */
+  reports: z.array(reportNewsSchema),
+  /** Set when the desks' news is cut short: that from this time and before was left out. */
+  omittedUpTo: instant.nullable(),
+});
+export type News = z.infer<typeof newsSchema>;
+
+/** With `staff`, the request does not wait its turn among phones that are reconnecting. */
+export const newsQuery = z.object({ staff: z.stringbool().optional() });
