@@ -16,6 +16,11 @@ const server = await serverForFile({
     await loadReleasedStore(settings);
     const { db } = await openStore(settings);
     for (const table of Object.keys(released.rows)) migrated[table] = await db.selectFrom(table).selectAll().execute();
+    // These two flags are now rows of news.
+    const news = await db.selectFrom('report_news').selectAll().where('kind', '!=', 'new').execute();
+    const flag = (id, side) => Number(news.some((row) => row.reportId === id && row.side === side));
+    for (const report of migrated.reports)
+      Object.assign(report, { unreadByStaff: flag(report.id, 'desk'), unreadByReporter: flag(report.id, 'reporter') });
     await db.destroy();
   },
 });

@@ -15,6 +15,7 @@ const DESKS: Record<Role, readonly Destination[]> = {
   admin: DESTINATIONS,
 };
 
+export const DESK_NAMES: Record<Destination, string> = { security: 'Security', facilities: 'Facilities' };
 export const DELETED_USER_NAME = 'Deleted user';
 export const HIDDEN_REPORTER_NAME = 'Name hidden';
 

@@ -12,6 +12,9 @@ const OFFER_CALL_UNSEEN_MS = 60 * SECOND;
 export const ESCALATE_AFTER_MS = 60 * SECOND;
 export const LATE_FIX_WINDOW_MS = 30 * SECOND;
 export const DRAFT_FRESH_MS = 15 * MINUTE;
+/** How often staff catch up, whatever the socket says, and how often anyone does while it is down. */
+export const STAFF_POLL_MS = 15 * SECOND;
+export const FALLBACK_POLL_MS = 20 * SECOND;
 export const DESK_HEARTBEAT_MS = 20 * SECOND;
 export const DESK_PRESENCE_TTL_MS = 45 * SECOND;
 

@@ -7,19 +7,22 @@ import { escortSchema } from './escort';
 import { organizationSchema } from './organization';
 import { statusSchema } from './report';
 
-/** The latest thing of its kind that happened to a report, and that the caller has not read. */
-const reportNewsSchema = z.object({
+const newsFields = {
   reportId: idSchema,
   orgId: idSchema,
   side: z.enum(SIDES),
-  kind: z.enum(['new', 'handover', 'reply', 'status']),
   at: instant,
   categoryName: z.string(),
-  destination: destinationSchema,
-  status: statusSchema,
   /** The start of the reply, or else of the report. */
   text: z.string(),
-});
+};
+
+/** The latest thing of its kind that happened to a report, and that the caller has not read. */
+const reportNewsSchema = z.discriminatedUnion('kind', [
+  z.object({ ...newsFields, kind: z.enum(['new', 'handover']), destination: destinationSchema }),
+  z.object({ ...newsFields, kind: z.literal('status'), status: statusSchema }),
+  z.object({ ...newsFields, kind: z.literal('reply') }),
+]);
 export type ReportNews = z.infer<typeof reportNewsSchema>;
 
 /** All that a device must tell its user of, in every organization. */
@@ -29,6 +32,8 @@ export const newsSchema = z.object({
   orgs: z.array(organizationSchema),
   /** Active ones, newest first. */
   alerts: z.array(alertSchema),
+  /** The caller's own running escort. */
+  escortId: idSchema.nullable(),
   /** Unacknowledged ones at the caller's security desks. */
   alarms: z.array(escortSchema),
   /** Of the caller's own reports, then of their desks, each newest first. */

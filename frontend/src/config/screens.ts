@@ -5,7 +5,8 @@ export type ConsoleSection = 'reports' | 'escorts' | 'alert' | 'admin';
 export type TabParams = {
   Home: undefined;
   MyReports: undefined;
-  Alerts: undefined;
+  /** `id` is the alert to show. */
+  Alerts: { id?: string } | undefined;
   /** `id` is the open report or escort. */
   Console: { section?: ConsoleSection; id?: string } | undefined;
   Settings: undefined;

@@ -5,7 +5,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { OfflineStrip } from '@/components/common/OfflineStrip';
 import { useOrg } from '@/hooks/organizations/useOrgs';
-import { connection, reconnectNow } from '@/services/websocket/realtime';
+import { running } from '@/services/live/deviceLive';
+import { connection } from '@/services/websocket/realtime';
 
 export function ConnectionFrame({ children }: { children: ReactNode }): ReactElement {
   const offline = useStore(connection) === 'offline';
@@ -14,7 +15,7 @@ export function ConnectionFrame({ children }: { children: ReactNode }): ReactEle
     : 'No connection. You can still write a report.';
   return (
     <View style={{ flex: 1 }}>
-      {offline && <OfflineStrip text={text} onRetry={reconnectNow} />}
+      {offline && <OfflineStrip text={text} onRetry={() => running.getState()?.live.wake()} />}
       {/* Measures again below the strip, which has already cleared the status bar. */}
       <SafeAreaProvider>{children}</SafeAreaProvider>
     </View>

@@ -1,18 +1,17 @@
-import { QueryClientProvider, useIsRestoring } from '@tanstack/react-query';
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { Screen } from '@/components/common/Screen';
 import { Loaded } from '@/components/common/States';
 import { AccountContext, useAccount } from '@/hooks/account/useAccount';
-import { useLiveConnection } from '@/hooks/server/useLiveConnection';
 import { OrgContext, useOrgs } from '@/hooks/organizations/useOrgs';
-import { useOutboxSending } from '@/hooks/reports/useOutbox';
 import { JoinScreen } from '@/screens/auth/JoinScreen';
 import { NameScreen } from '@/screens/auth/NameScreen';
 import { PermissionsScreen } from '@/screens/auth/PermissionsScreen';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
-import { createQueryClient, persistenceFor } from '@/services/api/serverCache';
+import { createQueryClient } from '@/services/api/serverCache';
+import { running } from '@/services/live/deviceLive';
 import { restoreSession } from '@/services/session/credentials';
 import { useSessionStore, type Account } from '@/store/sessionStore';
 import { MemberApp } from './MemberApp';
@@ -20,10 +19,7 @@ import { MemberApp } from './MemberApp';
 function NextStep(): ReactElement | null {
   const { user, preferences } = useAccount();
   const orgs = useOrgs();
-  useLiveConnection();
-  useOutboxSending();
 
-  if (useIsRestoring()) return null;
   if (!user.named) return <NameScreen />;
   if (!orgs.data)
     return (
@@ -41,14 +37,15 @@ function NextStep(): ReactElement | null {
   );
 }
 
-function SignedIn({ account }: { account: Account }): ReactElement {
-  const [cache] = useState(() => ({ client: createQueryClient(), persistOptions: persistenceFor(account.user.id) }));
+function SignedIn({ account }: { account: Account }): ReactElement | null {
+  const ready = useStore(running);
+  if (ready?.userId !== account.user.id) return null;
   return (
-    <PersistQueryClientProvider {...cache}>
+    <QueryClientProvider client={ready.queryClient}>
       <AccountContext value={account}>
         <NextStep />
       </AccountContext>
-    </PersistQueryClientProvider>
+    </QueryClientProvider>
   );
 }
 

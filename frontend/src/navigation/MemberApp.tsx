@@ -12,10 +12,8 @@ import type { StackParams } from '@/config/screens';
 import { useCampusMap } from '@/hooks/places/useCampusMap';
 import { useCategories } from '@/hooks/organizations/useCategories';
 import { useOrg } from '@/hooks/organizations/useOrgs';
-import { AlertsRuntime } from '@/screens/alerts/AlertsRuntime';
 import { JoinAnotherScreen } from '@/screens/auth/JoinScreen';
 import { CheckInScreen } from '@/screens/checkin/CheckInScreen';
-import { DeskRuntime } from '@/screens/console/DeskRuntime';
 import { AlarmOverlay } from '@/screens/console/escorts/AlarmOverlay';
 import { PlacesScreen } from '@/screens/console/places/PlacesScreen';
 import { EscortRuntime } from '@/screens/escort/EscortRuntime';
@@ -78,8 +76,6 @@ export function MemberApp(): ReactElement {
         <>
           <KeptForOffline />
           <Notices open={openLink} />
-          <DeskRuntime />
-          <AlertsRuntime />
           <EscortRuntime />
           <AlarmOverlay />
         </>

@@ -13,7 +13,7 @@ export const linking: LinkingOptions<StackParams> = {
         screens: {
           Home: '',
           MyReports: 'reports',
-          Alerts: 'alerts',
+          Alerts: 'alerts/:id?',
           Console: 'console/:section?/:id?',
           Settings: 'settings',
         },

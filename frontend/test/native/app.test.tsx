@@ -4,6 +4,7 @@ import axios from 'axios';
 import * as QuickActions from 'expo-quick-actions';
 import { createQueryClient } from '@/services/api/serverCache';
 import { outboxOf } from '@/services/outbox/deviceOutbox';
+import { followSessions } from '@/services/session/lifecycle';
 import { cacheStore } from '@/services/storage/cacheStore';
 import { keyValue } from '@/services/storage/keyValue';
 import { App } from '../../App';
@@ -55,7 +56,7 @@ jest.mock('socket.io-client', () => {
     onAny() {},
     off: () => socket,
     disconnect() {},
-    on: (name, listener) => name === 'connect_error' && listener(),
+    on: (name, listener) => (name === 'connect_error' && setTimeout(listener), socket),
   };
   return { io: () => socket };
 });
@@ -88,6 +89,7 @@ test('from a cold start with no network and no GPS fix, the icon’s shortcut an
   client.setQueryData(['categories', 'org'], [CATEGORY]);
   await cacheStore.set('queries/user', JSON.stringify({ buster: '1', timestamp: 1, clientState: dehydrate(client) }));
 
+  followSessions();
   render(<App />);
   const find = (role, name) => screen.findByRole(role, { name }, { timeout: 30_000 });
   expect(await find('button', 'Call security')).toBeTruthy();

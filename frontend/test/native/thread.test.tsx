@@ -18,6 +18,7 @@ jest.mock('@/services/api/api', () => ({ api: jest.fn() }));
 jest.mock('@/services/media/photoFiles', () => ({ photoFiles: () => ({ erase: async () => undefined }) }));
 jest.mock('expo-file-system', () => require('./support/memoryFileSystem'));
 jest.mock('expo-location', () => ({ hasStartedLocationUpdatesAsync: async () => false }));
+jest.mock('@/services/live/deviceLive', () => ({ goLive: () => () => {} }));
 jest.mock('expo-task-manager', () => ({}));
 jest.mock('@/services/notifications/notifier', () => ({ notifier: { cancelAll: async () => {} } }));
 jest.mock('@/components/photos/CameraModal', () => ({ CameraModal: () => null }));

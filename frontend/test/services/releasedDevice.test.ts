@@ -54,11 +54,14 @@ test('the draft opens whole, with its photo', async () => {
 });
 
 test('the push token is kept, and no alert is announced a second time', async () => {
-  const { announceOnce } = await import('@/services/alerts/announce');
-  const { pushGateway } = await import('@/services/notifications/pushGateway');
-  (await import('@/services/notifications/notifier')).notifier.prepare = async () => {};
+  const { openLedger } = await import('@/services/live/ledger');
+  const { alertNotice } = await import('@/services/live/wording');
+  const { keyValue } = await import('@/services/storage/keyValue');
+  const { pushGateway, deliverNotice } = await import('@/services/notifications/pushGateway');
   expect(await pushGateway.register()).toBe(read.pushToken);
-  await announceOnce(userId, [...read.announced, { ...read.announced[1], id: 'new', title: 'New' }]);
+  const ledger = await openLedger({ store: keyValue, userId, notices: { deliver: deliverNotice } }, 'alerts');
+  const alerts = [...read.announced, { ...read.announced[1], id: 'new', title: 'New' }];
+  ledger.match(alerts.map((alert) => ({ id: alert.id, notice: alertNotice(alert) })));
   await vi.waitFor(() =>
     expect(phone.titles().filter((title) => title.startsWith('Emergency'))).toEqual(['Emergency: New']),
   );

@@ -4,19 +4,21 @@ import { LIMITS } from '@campus/domain/rules/limits';
 import type { News, ReportNews } from '@campus/domain/schemas/news';
 import type { Organization } from '@campus/domain/schemas/organization';
 import type { Db } from '../../database/tables';
+import { runningEscortsOf } from '../../repository/escorts';
 import { listUnreadNews, type NamedNews } from '../../repository/reportNews';
 import { alertsOf } from '../alerts/alerts';
 import type { Caller, Context } from '../context';
-import { listAlarms } from '../escorts/escortDesk';
+import { listAlarms } from '../escorts/escortReads';
 import { iso } from '../instants';
 import { listOrgs } from '../organizations/orgs';
 import { userView } from './sessions';
 
-function newsView({ text, replyText, status, at, ...news }: NamedNews): ReportNews[] {
-  const start = Array.from(replyText ?? text)
-    .slice(0, LIMITS.newsText)
-    .join('');
-  return status === 'withdrawn' ? [] : [{ ...news, status, at: iso(at), text: start }];
+function newsView({ kind, text, replyText, status, destination, at, ...rest }: NamedNews): ReportNews[] {
+  const start = Array.from(replyText ?? text).slice(0, LIMITS.newsText);
+  const news = { ...rest, at: iso(at), text: start.join('') };
+  if (status === 'withdrawn') return [];
+  if (kind === 'reply') return [{ ...news, kind }];
+  return [kind === 'status' ? { ...news, kind, status } : { ...news, kind, destination }];
 }
 
 async function reportNewsOf(
@@ -46,6 +48,7 @@ export async function getNews(context: Context, caller: Caller): Promise<News> {
     user: userView(caller),
     orgs,
     alerts: await allPages((page) => alertsOf(context, orgIds, { ...page, active: true })),
+    escortId: (await runningEscortsOf(context.db, caller.id))[0]?.id ?? null,
     alarms: guards ? await allPages((page) => listAlarms(context, caller, page)) : [],
     ...(await reportNewsOf(context.db, caller.id, orgs)),
     serverTime: iso(context.clock.now()),

@@ -1,4 +1,4 @@
-import type { Role } from '@campus/domain/rules/access';
+import { DESK_NAMES, type Role } from '@campus/domain/rules/access';
 import { STATUS_LABELS } from '@campus/domain/rules/status';
 import type { Message, ReportChange } from '@campus/domain/schemas/report';
 import type { ReactElement, ReactNode } from 'react';
@@ -8,7 +8,7 @@ import { formatTime } from '@/utils/format';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Layout';
-import { DESK_NAMES, joinFacts } from '../reports/wording';
+import { joinFacts } from '../reports/wording';
 
 const TITLES: Partial<Record<Role, string>> = {
   dispatcher: DESK_NAMES.security,

@@ -1,4 +1,4 @@
-import type { Destination } from '@campus/domain/rules/access';
+import { DESK_NAMES, type Destination } from '@campus/domain/rules/access';
 import { REPORT_STATUSES, STATUS_LABELS } from '@campus/domain/rules/status';
 import type { Category } from '@campus/domain/schemas/organization';
 import type { ReportFilter } from '@campus/domain/schemas/report';
@@ -10,7 +10,7 @@ import { Choices } from '../common/Chip';
 import { Row, Stack } from '../common/Layout';
 import { SectionLabel } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
-import { DESK_NAMES, joinFacts } from '../reports/wording';
+import { joinFacts } from '../reports/wording';
 import { SearchField } from './SearchField';
 
 const STATUSES: { value: ReportFilter['status']; label: string }[] = [

@@ -1,3 +1,4 @@
+import { DESK_NAMES, type Side } from '@campus/domain/rules/access';
 import { ESCALATE_AFTER_MS } from '@campus/domain/rules/delivery';
 import type { Report } from '@campus/domain/schemas/report';
 import type { ReactElement } from 'react';
@@ -9,7 +10,7 @@ import { Card } from '../common/Card';
 import { Row } from '../common/Layout';
 import { Fact } from './Fact';
 import { StatusBadge } from './StatusBadge';
-import { DESK_NAMES, photosArriving, placeName, waitedOffline, type Side } from './wording';
+import { photosArriving, placeName, waitedOffline } from './wording';
 
 interface Props {
   report: Report;

@@ -1,12 +1,7 @@
-import type { Destination } from '@campus/domain/rules/access';
 import { isApproximate } from '@campus/domain/rules/geo';
 import { MINUTE } from '@campus/domain/rules/time';
 import type { Report } from '@campus/domain/schemas/report';
 import { formatAge, formatSpan, formatTime } from '@/utils/format';
-
-export type Side = 'reporter' | 'desk';
-
-export const DESK_NAMES: Record<Destination, string> = { security: 'Security', facilities: 'Facilities' };
 
 const FIX_OLD_AFTER_MS = 2 * MINUTE;
 

@@ -1,4 +1,3 @@
-import { isSecurityStaff } from '@campus/domain/rules/access';
 import type { Escort, newEscort } from '@campus/domain/schemas/escort';
 import {
   useMutation,
@@ -7,20 +6,17 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import type * as z from 'zod';
 import { useStore } from 'zustand';
 import { api } from '@/services/api/api';
 import { escortClientOf } from '@/services/escort/deviceEscortClient';
 import type { EscortClient } from '@/services/escort/escortClient';
-import { PRESS_RETRY_MS } from '@/services/escort/presses';
 import { trackingAccess, type TrackingAccess } from '@/services/escort/trackingAccess';
-import { hasPendingPress, type Walk } from '@/services/escort/walk';
+import type { Walk } from '@/services/escort/walk';
 import { notifier } from '@/services/notifications/notifier';
-import { inBackground } from '@/utils/inBackground';
 import { useAccount } from '../account/useAccount';
 import { DEVICE_QUERY } from '../device/useBattery';
-import { useOrg, useOrgs } from '../organizations/useOrgs';
+import { useOrg } from '../organizations/useOrgs';
 import { useServerEvent } from '../server/useServerEvent';
 
 const RUNNING_KEY = ['escort', 'running'];
@@ -43,32 +39,6 @@ export function useWalk(): Walk | null | undefined {
 /** Whether the system is giving us positions. Undefined until it has been asked. */
 export function useTrackingOn(): boolean | undefined {
   return useStore(useEscortClient().trackingOn);
-}
-
-/** Keeps the walk in step with the server while the app is open. Mounted once. */
-export function useWalkSync(): void {
-  const queryClient = useQueryClient();
-  const { retryPresses } = useEscortClient();
-  const { refetch } = useRunningEscort();
-  const walk = useWalk();
-  const escort = walk && walk.escort;
-  const pending = Boolean(walk && hasPendingPress(walk));
-
-  useEffect(() => {
-    if (escort !== undefined) queryClient.setQueryData(RUNNING_KEY, escort);
-  }, [escort, queryClient]);
-
-  // The security desk hears of every escort, and must not ask each time whether it is its own.
-  const hearsAll = useOrgs().data?.some(({ role }) => isSecurityStaff(role));
-  useServerEvent('escort:status', ({ escortId }) => {
-    if (escortId === escort?.id || !hearsAll) void refetch();
-  });
-
-  useEffect(() => {
-    if (!pending) return;
-    const timer = setInterval(() => inBackground(retryPresses()), PRESS_RETRY_MS);
-    return () => clearInterval(timer);
-  }, [pending, retryPresses]);
 }
 
 export function useEscort(id: string): UseQueryResult<Escort> {

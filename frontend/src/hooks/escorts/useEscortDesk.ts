@@ -1,69 +1,54 @@
 import { allPages } from '@campus/domain/contract/pages';
-import { isSecurityStaff } from '@campus/domain/rules/access';
 import { LIMITS } from '@campus/domain/rules/limits';
 import { FAST_INTERVAL_MS } from '@campus/domain/rules/pointCadence';
 import { SECOND } from '@campus/domain/rules/time';
 import type { Escort, EscortPoint } from '@campus/domain/schemas/escort';
 import {
+  skipToken,
   useMutation,
   useQuery,
   useQueryClient,
-  type QueryClient,
-  type QueryKey,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { api } from '@/services/api/api';
 import { unacknowledged, watchOrder, withEscort, withPoints } from '@/services/escort/deskList';
-import { received, type Received } from '@/services/escort/walk';
+import { ESCORT_KEYS, patchEscorts } from '@/services/escort/escortCache';
 import { inBackground } from '@/utils/inBackground';
-import { useOrg, useOrgs } from '../organizations/useOrgs';
+import { useOrg } from '../organizations/useOrgs';
 import { useServerEvent } from '../server/useServerEvent';
 
-const DESK_KEY = ['escort', 'desk'];
-const ALARMS_KEY = ['escort', 'alarms'];
 /** A thousand walkers send some 70 points a second, which are drawn together. */
 const GATHER_POINTS_MS = SECOND / 2;
-/** Events are delivered at most once, and an alarm must not depend on one. */
-const CHECK_ALARMS_MS = 15 * SECOND;
 const LIVE = { gcTime: 0, structuralSharing: false, meta: { persist: false } } as const;
 
-/** A list that is on its way may be older than the change, so the change is made again on top of it. */
-function patchList(client: QueryClient, queryKey: QueryKey, patch: (list: Received[]) => Received[]): void {
-  const apply = (): void => void client.setQueryData<Received[]>(queryKey, (list) => list && patch(list));
-  const query = client.getQueryCache().find({ queryKey });
-  apply();
-  if (query?.state.fetchStatus === 'fetching') query.promise?.then(() => setTimeout(apply)).catch(() => undefined);
-}
-
-/** Keeps a list current without reading it again: a point is patched in, and any other event reads that one escort. */
-function useLiveList(queryKey: QueryKey, isNews: (hint: { orgId: string }, alarm: boolean) => boolean): void {
+/** Keeps the desk's list current without reading it again: a point is patched in, and any other event reads that one escort. */
+function useDeskEvents(orgId: string): void {
   const client = useQueryClient();
+  const queryKey = ESCORT_KEYS.desk(orgId);
   const gathered = useRef(new Map<string, EscortPoint>());
-  const holds = (id: string): boolean | undefined =>
-    client.getQueryData<Received[]>(queryKey)?.some(({ escort }) => escort.id === id);
 
-  const reread = (hint: { orgId: string; escortId: string }, alarm = false): void => {
-    if (!isNews(hint, alarm) && !holds(hint.escortId)) return;
+  const reread = (hint: { orgId: string; escortId: string }): void => {
+    if (hint.orgId !== orgId) return;
     inBackground(
       api('getEscort', { params: { id: hint.escortId } }).then(
-        (escort) => patchList(client, queryKey, withEscort(received(escort))),
+        (escort) => patchEscorts(client, queryKey, withEscort(escort)),
         () => client.invalidateQueries({ queryKey }),
       ),
     );
   };
-  useServerEvent('escort:alarm', (hint) => reread(hint, true));
-  useServerEvent('escort:status', (hint) => reread(hint));
-  useServerEvent('escort:signal_lost', (hint) => reread(hint));
+  useServerEvent('escort:alarm', reread);
+  useServerEvent('escort:status', reread);
+  useServerEvent('escort:signal_lost', reread);
 
   useServerEvent('escort:point', (hint) => {
-    if (!isNews(hint, false) && !holds(hint.escortId)) return;
+    if (hint.orgId !== orgId) return;
     if (gathered.current.size === 0) {
       setTimeout(() => {
         const points = gathered.current;
         gathered.current = new Map();
-        patchList(client, queryKey, withPoints(points));
+        patchEscorts(client, queryKey, withPoints(points));
       }, GATHER_POINTS_MS);
     }
     gathered.current.set(hint.escortId, hint.point);
@@ -71,32 +56,22 @@ function useLiveList(queryKey: QueryKey, isNews: (hint: { orgId: string }, alarm
 }
 
 /** Running escorts and unclosed alarms, the most urgent first. */
-export function useDeskEscorts(): UseQueryResult<Received[]> {
+export function useDeskEscorts(): UseQueryResult<Escort[]> {
   const { id } = useOrg();
-  const queryKey = [...DESK_KEY, id];
-  useLiveList(queryKey, ({ orgId }) => orgId === id);
+  useDeskEvents(id);
   return useQuery({
     ...LIVE,
-    queryKey,
-    queryFn: async () => (await allPages((query) => api('listEscorts', { params: { id }, query }))).map(received),
+    queryKey: ESCORT_KEYS.desk(id),
+    queryFn: () => allPages((query) => api('listEscorts', { params: { id }, query })),
     select: watchOrder,
   });
 }
 
-/** Unacknowledged alarms at all my security desks, oldest first. */
-export function useAlarms(): UseQueryResult<Received[]> {
-  const desks = useOrgs().data?.filter(({ role }) => isSecurityStaff(role)) ?? [];
-  // Takes alarms only from organizations where the user is security staff: a walker is sent their own alarm too.
-  useLiveList(ALARMS_KEY, ({ orgId }, alarm) => alarm && desks.some(({ id }) => id === orgId));
-  return useQuery({
-    ...LIVE,
-    queryKey: ALARMS_KEY,
-    queryFn: async () => (await allPages((query) => api('listAlarms', { query }))).map(received),
-    select: unacknowledged,
-    enabled: desks.length > 0,
-    refetchInterval: CHECK_ALARMS_MS,
-    refetchIntervalInBackground: true,
-  });
+/** Unacknowledged alarms at all my security desks, oldest first. `hide` drops and silences them until the next catch-up. */
+export function useAlarms(): { alarms: Escort[]; hide: () => void } {
+  const client = useQueryClient();
+  const { data = [] } = useQuery({ queryKey: ESCORT_KEYS.alarms, queryFn: skipToken, select: unacknowledged });
+  return { alarms: data, hide: () => void client.setQueryData(ESCORT_KEYS.alarms, []) };
 }
 
 /** The latest stretch of the trail, oldest first. */
@@ -118,7 +93,8 @@ function useAlarmMutation<Input>(
   return useMutation({
     mutationFn,
     onSuccess: (escort) => {
-      for (const key of [ALARMS_KEY, [...DESK_KEY, escort.orgId]]) patchList(client, key, withEscort(received(escort)));
+      for (const key of [ESCORT_KEYS.alarms, ESCORT_KEYS.desk(escort.orgId)])
+        patchEscorts(client, key, withEscort(escort));
     },
   });
 }

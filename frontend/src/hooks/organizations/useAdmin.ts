@@ -2,8 +2,8 @@ import type { categoryChange, newCategory, organizationChange } from '@campus/do
 import { useMutation, useQueryClient, type QueryKey, type UseMutationResult } from '@tanstack/react-query';
 import type * as z from 'zod';
 import { api } from '@/services/api/api';
-import { CATEGORIES_KEY } from './useCategories';
-import { ORGS_KEY, useOrg } from './useOrgs';
+import { CATEGORIES_KEY, ORGS_KEY } from '@/services/api/keys';
+import { useOrg } from './useOrgs';
 
 export type AdminChange<Input = void> = UseMutationResult<unknown, Error, Input>;
 

@@ -2,9 +2,8 @@ import { allPages } from '@campus/domain/contract/pages';
 import type { Category } from '@campus/domain/schemas/organization';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '@/services/api/api';
+import { CATEGORIES_KEY } from '@/services/api/keys';
 import { useOrg } from './useOrgs';
-
-export const CATEGORIES_KEY = ['categories'];
 
 /** Deactivated ones included. */
 export function useCategories(): UseQueryResult<Category[]> {

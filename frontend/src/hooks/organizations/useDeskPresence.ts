@@ -20,8 +20,8 @@ export function useIsOnView(): boolean {
 export function useDeskPresence(): void {
   const { id } = useOrg();
   const asUser = useAccount().user.id;
-  const online = useStore(connection) === 'online';
-  const present = useIsOnView() && online;
+  const connected = useStore(connection, (state) => state === 'online' || state === 'polling');
+  const present = useIsOnView() && connected;
 
   useEffect(() => {
     if (!present) return;

@@ -9,9 +9,8 @@ import {
 } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { api } from '@/services/api/api';
+import { ORGS_KEY } from '@/services/api/keys';
 import { changePreferences } from '@/store/sessionStore';
-
-export const ORGS_KEY = ['orgs'];
 
 export const OrgContext = createContext<Organization | null>(null);
 
@@ -26,6 +25,8 @@ export function useOrgs(): UseQueryResult<Organization[]> {
   return useQuery({
     queryKey: ORGS_KEY,
     queryFn: () => allPages((query) => api('listOrgs', { query })),
+    // Each catch-up brings them too.
+    staleTime: Infinity,
     meta: { settled: true },
   });
 }

@@ -4,11 +4,12 @@ import { type ImportResult, type newPlace, type Place, placeSchema } from '@camp
 import { useMutation, type UseMutationResult, useQuery, useQueryClient } from '@tanstack/react-query';
 import * as z from 'zod';
 import { api } from '@/services/api/api';
+import { ORGS_KEY } from '@/services/api/keys';
 import type { PickedDocument } from '@/services/files/pickDocument';
 import { cacheStore } from '@/services/storage/cacheStore';
 import { inBackground } from '@/utils/inBackground';
 import { useAccount } from '../account/useAccount';
-import { ORGS_KEY, useOrg } from '../organizations/useOrgs';
+import { useOrg } from '../organizations/useOrgs';
 
 const copySchema = z.object({ version: z.number(), places: z.array(placeSchema) });
 type Copy = z.infer<typeof copySchema>;

@@ -1,8 +1,8 @@
+import type { Side } from '@campus/domain/rules/access';
 import { allPages } from '@campus/domain/contract/pages';
 import type { Message, Report } from '@campus/domain/schemas/report';
 import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import type { Side } from '@/components/reports/wording';
 import { api } from '@/services/api/api';
 import { NetworkFailure } from '@/services/api/failures';
 import { pickFromGallery } from '@/services/media/gallery';

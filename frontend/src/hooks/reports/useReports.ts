@@ -1,23 +1,22 @@
+import { allPages } from '@campus/domain/contract/pages';
 import type { ReplyOf } from '@campus/domain/contract/route';
 import type { Routes } from '@campus/domain/contract/routes';
 import type { Destination } from '@campus/domain/rules/access';
-import type { ReportStatus } from '@campus/domain/rules/status';
+import { OPEN_STATUSES, type ReportStatus } from '@campus/domain/rules/status';
+import type { ReportNews } from '@campus/domain/schemas/news';
 import type { Report, ReportDetail, ReportFilter } from '@campus/domain/schemas/report';
 import {
+  skipToken,
   useMutation,
   useQuery,
   useQueryClient,
-  type QueryClient,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import type { Paged } from '@/components/common/PagedList';
-import type { Side } from '@/components/reports/wording';
 import { api } from '@/services/api/api';
 import { isRefusal } from '@/services/api/failures';
-import { refresh, refreshReport, REPORT_KEYS } from '@/services/reports/reportCache';
-import { inBackground } from '@/utils/inBackground';
+import { refreshReport, rememberReport, REPORT_KEYS, type CachedNews } from '@/services/reports/reportCache';
 import { useOrg } from '../organizations/useOrgs';
 import { usePagedQuery } from '../server/usePagedQuery';
 
@@ -42,11 +41,23 @@ export function useReportCounts(): UseQueryResult<ReplyOf<Routes['countReports']
   return useQuery({ queryKey: REPORT_KEYS.counts(id), queryFn: () => api('countReports', { params: { id } }) });
 }
 
-/** Resolved reports with an unread reply, such as "He is back". The list of open reports leaves them out. */
+/** Resolved and closed reports with an unread reply, such as "He is back". The list of open reports leaves them out. */
 export function useAnsweredAfterResolving(): Report[] {
+  const { id, role } = useOrg();
   const anyUnread = Boolean(useReportCounts().data?.unread);
-  const resolved = useQueue({ status: 'resolved' }, anyUnread).data;
-  return (anyUnread && resolved?.filter(({ unreadByStaff }) => unreadByStaff)) || [];
+  const { data } = useQuery({
+    queryKey: [...REPORT_KEYS.list(id, 'desk'), role, 'unread'],
+    queryFn: () =>
+      allPages((page) => api('listReports', { params: { id }, query: { ...page, scope: 'queue', unread: 'true' } })),
+    enabled: anyUnread,
+  });
+  return (anyUnread && data?.filter(({ status }) => !OPEN_STATUSES.includes(status))) || [];
+}
+
+/** The newest staff reply that the user has not read, in any of their organizations. */
+export function useUnreadReply(): ReportNews | undefined {
+  const { data } = useQuery<CachedNews>({ queryKey: REPORT_KEYS.news, queryFn: skipToken });
+  return data?.reports.find(({ side, kind }) => side === 'reporter' && kind === 'reply');
 }
 
 /** A report that was withdrawn or handed over has no `data`: its copy on this device is dropped. */
@@ -62,14 +73,6 @@ export function useReport(id: string | undefined): UseQueryResult<ReportDetail> 
         throw error;
       }),
   });
-}
-
-/** Shows a report that the server has just returned, unless a later state of it is already known. */
-export function rememberReport(queryClient: QueryClient, report: ReportDetail): void {
-  queryClient.setQueryData<ReportDetail>(REPORT_KEYS.detail(report.id), (known) =>
-    known && known.updatedAt >= report.updatedAt ? known : report,
-  );
-  refreshReport(queryClient, report);
 }
 
 /** Takes the report's id. */
@@ -103,16 +106,4 @@ export function useHandOver(report: Report, onDone: () => void): UseMutationResu
     onSuccess: onDone,
     onSettled: () => refreshReport(queryClient, report),
   });
-}
-
-/** Marks the report seen by this side, for as long as someone is `looking`. `checkedAt` renews a try that failed. */
-export function useMarkSeen(report: Report, side: Side, looking: boolean, checkedAt: number): void {
-  const queryClient = useQueryClient();
-  const { id } = report;
-  const unseen = side === 'desk' ? report.seenAt === null || report.unreadByStaff : report.unreadByReporter;
-  useEffect(() => {
-    if (!looking || !unseen) return;
-    const marking = api('markReportSeen', { params: { id }, body: { fromDesk: side === 'desk' } });
-    inBackground(marking.then(() => refresh(queryClient, REPORT_KEYS.detail(id))));
-  }, [queryClient, id, side, looking, unseen, checkedAt]);
 }

@@ -25,7 +25,7 @@ import { useCheckInPosition } from '@/hooks/checkin/useCheckInPosition';
 import { useSendCheckIn } from '@/hooks/checkin/useCheckIns';
 import { useContacts } from '@/hooks/checkin/useContacts';
 import { useGoBack } from '@/hooks/device/useGoBack';
-import { useNow } from '@/hooks/device/useNow';
+import { useDeviceNow } from '@/hooks/device/useNow';
 import { useOrg } from '@/hooks/organizations/useOrgs';
 import { radius, space } from '@/theme';
 import { CheckInHistory } from './CheckInHistory';
@@ -40,7 +40,7 @@ const noteSchema = typedText('The note', LIMITS.checkInNote);
 export function CheckInScreen(): ReactElement {
   const navigation = useNavigation();
   const org = useOrg();
-  const now = useNow();
+  const now = useDeviceNow();
   const [kind, setKind] = useState<CheckInKind>('ok');
   const [note, setNote] = useState('');
   const [leftOut, setLeftOut] = useState<string[]>([]);

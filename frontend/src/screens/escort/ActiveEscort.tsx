@@ -18,7 +18,7 @@ import type { MapMarker } from '@/components/map/types';
 import { useCampusMap } from '@/hooks/places/useCampusMap';
 import { useCancelEscort, useEscortClient } from '@/hooks/escorts/useEscort';
 import { useGoBack } from '@/hooks/device/useGoBack';
-import { useNow } from '@/hooks/device/useNow';
+import { useDeviceNow } from '@/hooks/device/useNow';
 import { useOrg, useOrgs } from '@/hooks/organizations/useOrgs';
 import { isAlarmed, msLeft, type Walk } from '@/services/escort/walk';
 import { space } from '@/theme';
@@ -36,7 +36,7 @@ export function ActiveEscort({ walk }: { walk: Walk }): ReactElement {
   const shownOrg = useOrg();
   const org = useOrgs().data?.find(({ id }) => id === escort.orgId) ?? shownOrg;
   const campus = useCampusMap();
-  const now = useNow(SECOND);
+  const now = useDeviceNow(SECOND);
   const cancel = useCancelEscort();
   const [cancelling, setCancelling] = useState(false);
 

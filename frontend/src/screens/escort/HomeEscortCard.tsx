@@ -6,14 +6,14 @@ import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import { destinationOf, formatClock } from '@/components/escort/wording';
 import { useWalk } from '@/hooks/escorts/useEscort';
-import { useNow } from '@/hooks/device/useNow';
+import { useDeviceNow } from '@/hooks/device/useNow';
 import { msLeft, type Walk } from '@/services/escort/walk';
 import { walkHeadline } from './walkHeadline';
 import { WalkPill } from './WalkPill';
 
 function LiveCard({ walk }: { walk: Walk }): ReactElement {
   const navigation = useNavigation();
-  const now = useNow(SECOND);
+  const now = useDeviceNow(SECOND);
   const headline = walkHeadline(walk, now);
   const tone = headline ? 'danger' : 'brand';
   return (

@@ -8,34 +8,35 @@ import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
 import { ActionCard } from '@/components/home/ActionCard';
 import { CallAdvice } from '@/components/outbox/CallAdvice';
-import { useNow } from '@/hooks/device/useNow';
+import { useDeviceNow, useServerNow } from '@/hooks/device/useNow';
 import { useOrg } from '@/hooks/organizations/useOrgs';
 import { useUnsentReports } from '@/hooks/reports/useOutbox';
-import { useMyReports, useReportCounts } from '@/hooks/reports/useReports';
+import { useMyReports, useReportCounts, useUnreadReply } from '@/hooks/reports/useReports';
 import type { QueuedReport } from '@/services/outbox/item';
 import { countOf } from '@/utils/format';
 import { HomeAlertBanner } from '../alerts/HomeAlertBanner';
 import { HomeEscortCard } from '../escort/HomeEscortCard';
 
-/** The one thing about the user's open reports that most needs them. */
-function ReportNews({ unsent }: { unsent: QueuedReport[] }): ReactElement | null {
-  const navigation = useNavigation();
+/** The advice to call, when a report has not got through to security or nobody there has opened it. */
+function ReportWarning({ unsent }: { unsent: QueuedReport[] }): ReactElement | null {
   const org = useOrg();
-  const now = useNow(SECOND);
+  const deviceNow = useDeviceNow(SECOND);
+  const now = useServerNow(SECOND);
   const reports = useMyReports().data ?? [];
-  if (unsent.some((item) => !item.delivered && isUndeliveredTooLong(item, now)))
+  if (unsent.some((item) => !item.delivered && isUndeliveredTooLong(item, deviceNow)))
     return <CallAdvice why="undelivered" org={org} />;
-
-  // A reply that came while the app was closed raised no notification.
-  const answered = reports.find(({ unreadByReporter }) => unreadByReporter);
-  if (answered) {
-    const onPress = (): void => navigation.navigate('ReportThread', { id: answered.id });
-    return (
-      <Callout icon="mark-chat-unread" text="Staff have answered your report." action={{ label: 'Read', onPress }} />
-    );
-  }
   const unseen = reports.some((report) => now - Date.parse(report.createdAt) < HOUR && isUnseenTooLong(report, now));
   return unseen ? <CallAdvice why="unseen" org={org} /> : null;
+}
+
+function UnreadReply(): ReactElement | null {
+  const navigation = useNavigation();
+  const reply = useUnreadReply();
+  if (!reply) return null;
+  const onPress = (): void => navigation.navigate('ReportThread', { id: reply.reportId });
+  return (
+    <Callout icon="mark-chat-unread" text="Staff have answered your report." action={{ label: 'Read', onPress }} />
+  );
 }
 
 export function HomeScreen(): ReactElement {
@@ -48,7 +49,8 @@ export function HomeScreen(): ReactElement {
     <Screen title="Campus Safety" subtitle={org.name}>
       <HomeEscortCard />
       <HomeAlertBanner />
-      {(Boolean(open) || unsent.length > 0) && <ReportNews unsent={unsent} />}
+      {(Boolean(open) || unsent.length > 0) && <ReportWarning unsent={unsent} />}
+      <UnreadReply />
       <ActionCard
         main
         icon="report"

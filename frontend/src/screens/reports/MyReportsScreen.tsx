@@ -7,7 +7,7 @@ import { Screen } from '@/components/common/Screen';
 import { EmptyState } from '@/components/common/States';
 import { QueuedCard } from '@/components/outbox/QueuedCard';
 import { ReportCard } from '@/components/reports/ReportCard';
-import { useNow } from '@/hooks/device/useNow';
+import { useDeviceNow, useServerNow } from '@/hooks/device/useNow';
 import { useUnsentReports } from '@/hooks/reports/useOutbox';
 import { useMyReports, useReportCounts } from '@/hooks/reports/useReports';
 import { connection } from '@/services/websocket/realtime';
@@ -16,7 +16,8 @@ export function MyReportsScreen(): ReactElement {
   const navigation = useNavigation();
   const reports = useMyReports();
   const open = useReportCounts().data?.mineOpen;
-  const now = useNow();
+  const now = useServerNow();
+  const deviceNow = useDeviceNow();
   const offline = useStore(connection) === 'offline';
   // After a lost reply the server can list a report that the queue still holds.
   const queued = useUnsentReports().filter(
@@ -40,7 +41,7 @@ export function MyReportsScreen(): ReactElement {
                   key={item.clientId}
                   item={item}
                   offline={offline}
-                  now={now}
+                  now={deviceNow}
                   onPress={() => show(item.clientId)}
                 />
               ))}

@@ -13,7 +13,7 @@ import { DeliverySteps } from '@/components/outbox/DeliverySteps';
 import { QueuedCard } from '@/components/outbox/QueuedCard';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useGoBack } from '@/hooks/device/useGoBack';
-import { useNow } from '@/hooks/device/useNow';
+import { useDeviceNow } from '@/hooks/device/useNow';
 import { useOrg, useOrgs } from '@/hooks/organizations/useOrgs';
 import { useOutbox } from '@/hooks/reports/useOutbox';
 import { draftFrom, draftsOf } from '@/services/drafts/draft';
@@ -55,7 +55,7 @@ function WaysOut({ item, code }: { item: QueuedReport; code: string }): ReactEle
 export function QueuedThread({ item }: { item: QueuedReport }): ReactElement {
   const outbox = useOutbox();
   const goBack = useGoBack();
-  const now = useNow(SECOND);
+  const now = useDeviceNow(SECOND);
   const offline = useStore(connection) === 'offline';
   const org = useOrgs().data?.find(({ id }) => id === item.orgId);
   const [discarding, setDiscarding] = useState(false);

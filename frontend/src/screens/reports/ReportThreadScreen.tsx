@@ -16,7 +16,7 @@ import { CallAdvice } from '@/components/outbox/CallAdvice';
 import { DeliverySteps } from '@/components/outbox/DeliverySteps';
 import type { ScreenProps, StackParams } from '@/config/screens';
 import { useGoBack } from '@/hooks/device/useGoBack';
-import { useNow } from '@/hooks/device/useNow';
+import { useServerNow } from '@/hooks/device/useNow';
 import { useOrgs } from '@/hooks/organizations/useOrgs';
 import { useOutbox } from '@/hooks/reports/useOutbox';
 import { useDeleteReport, useMyReports, useReport } from '@/hooks/reports/useReports';
@@ -29,7 +29,7 @@ import { QueuedThread } from './QueuedThread';
 
 function DeliveryStatus({ report }: { report: Report }): ReactElement {
   const org = useOrgs().data?.find(({ id }) => id === report.orgId);
-  const overdue = isUnseenTooLong(report, useNow(SECOND));
+  const overdue = isUnseenTooLong(report, useServerNow(SECOND));
   return (
     <ScrollView tabIndex={0} style={styles.delivery} contentContainerStyle={styles.deliveryContent}>
       <DeliverySteps report={report} />

@@ -1,3 +1,4 @@
+import { DESK_NAMES } from '@campus/domain/rules/access';
 import type { Photo, Report } from '@campus/domain/schemas/report';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,9 +13,9 @@ import { formatPoint } from '@/components/map/formatPoint';
 import type { MapMarker } from '@/components/map/types';
 import { Fact } from '@/components/reports/Fact';
 import { StatusBadge } from '@/components/reports/StatusBadge';
-import { DESK_NAMES, joinFacts, photosArriving, placeLine, placeName, timesLine } from '@/components/reports/wording';
+import { joinFacts, photosArriving, placeLine, placeName, timesLine } from '@/components/reports/wording';
 import { useCampusMap } from '@/hooks/places/useCampusMap';
-import { useNow } from '@/hooks/device/useNow';
+import { useServerNow } from '@/hooks/device/useNow';
 import { radius, space } from '@/theme';
 import { Thumbnail } from './ServerPhoto';
 
@@ -48,7 +49,7 @@ export function OriginalReport({
   report: Report;
   onOpenPhoto: (photo: Photo) => void;
 }): ReactElement {
-  const now = useNow();
+  const now = useServerNow();
   const { id, lat, lon, accuracyM, text, photos } = report;
   const arriving = photosArriving(report);
   return (

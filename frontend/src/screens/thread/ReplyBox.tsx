@@ -1,4 +1,4 @@
-import type { Destination } from '@campus/domain/rules/access';
+import type { Destination, Side } from '@campus/domain/rules/access';
 import { acceptsMessages } from '@campus/domain/rules/status';
 import type { Report } from '@campus/domain/schemas/report';
 import { useState, type ReactElement } from 'react';
@@ -7,7 +7,6 @@ import { ReplyPills } from '@/components/chat/ReplyPills';
 import { AppText } from '@/components/common/AppText';
 import { Stack } from '@/components/common/Layout';
 import { CameraModal } from '@/components/photos/CameraModal';
-import type { Side } from '@/components/reports/wording';
 import { useReplying } from '@/hooks/reports/useMessages';
 import { usePhotoDrop } from '@/hooks/reports/usePhotoDrop';
 import { useShortcuts } from '@/hooks/device/useShortcuts';

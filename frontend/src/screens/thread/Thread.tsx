@@ -1,3 +1,4 @@
+import type { Side } from '@campus/domain/rules/access';
 import type { Message, Photo, ReportDetail } from '@campus/domain/schemas/report';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
@@ -7,11 +8,11 @@ import { ErrorCallout } from '@/components/common/Callout';
 import { Stack } from '@/components/common/Layout';
 import { EmptyState, Loaded } from '@/components/common/States';
 import { PhotoViewer } from '@/components/photos/PhotoViewer';
-import type { Side } from '@/components/reports/wording';
 import { useIsOnView } from '@/hooks/organizations/useDeskPresence';
 import { useMessages } from '@/hooks/reports/useMessages';
 import { OrgContext, useOrg, useOrgs } from '@/hooks/organizations/useOrgs';
-import { useMarkSeen, useReport } from '@/hooks/reports/useReports';
+import { useMarkSeen } from '@/hooks/reports/useMarkSeen';
+import { useReport } from '@/hooks/reports/useReports';
 import { isRefusal } from '@/services/api/failures';
 import { space } from '@/theme';
 import { OriginalReport } from './OriginalReport';

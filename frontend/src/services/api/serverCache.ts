@@ -1,7 +1,8 @@
 import { DAY } from '@campus/domain/rules/time';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
-import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import type { Unsubscribe } from '@/utils/signal';
 import { currentSession } from '../session/credentials';
 import { cacheStore } from '../storage/cacheStore';
 import { DEVICE_FORMAT } from '../storage/format';
@@ -30,8 +31,10 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-export function persistenceFor(userId: string): Omit<PersistQueryClientOptions, 'queryClient'> {
-  return {
+/** Fills the client from this user's saved copy, and saves each change until it is stopped. */
+export function keepOnDisk(queryClient: QueryClient, userId: string): [stop: Unsubscribe, restored: Promise<void>] {
+  return persistQueryClient({
+    queryClient,
     buster: String(DEVICE_FORMAT),
     maxAge: Infinity,
     persister: createAsyncStoragePersister({
@@ -62,5 +65,5 @@ export function persistenceFor(userId: string): Omit<PersistQueryClientOptions, 
         query.meta?.persist !== false &&
         (query.meta?.settled === true || query.isActive() || Date.now() - query.state.dataUpdatedAt < KEEP_UNUSED_MS),
     },
-  };
+  });
 }

@@ -1,28 +1,27 @@
 import { deskRank } from '@campus/domain/rules/escortDeskOrder';
 import type { Escort, EscortPoint } from '@campus/domain/schemas/escort';
-import type { Received } from './walk';
 
-type Patch = (list: Received[]) => Received[];
+type Patch = (list: Escort[]) => Escort[];
 
 const isBefore = (a: string, b: string): boolean => Date.parse(a) < Date.parse(b);
 
 /** An ended escort stays in the list, unseen, so that a slower and older reply cannot bring it back. */
-export function withEscort(next: Received): Patch {
+export function withEscort(next: Escort): Patch {
   return (list) => {
-    const known = list.find(({ escort }) => escort.id === next.escort.id);
+    const known = list.find(({ id }) => id === next.id);
     if (!known) return [...list, next];
-    if (isBefore(next.escort.serverTime, known.escort.serverTime)) return list;
-    return list.map((item) => (item === known ? next : item));
+    return isBefore(next.serverTime, known.serverTime)
+      ? list
+      : list.map((escort) => (escort === known ? next : escort));
   };
 }
 
 export function withPoints(points: ReadonlyMap<string, EscortPoint>): Patch {
   return (list) =>
-    list.map((item) => {
-      const { escort } = item;
+    list.map((escort) => {
       const lastPoint = points.get(escort.id);
-      if (!lastPoint || (escort.lastPoint && isBefore(lastPoint.at, escort.lastPoint.at))) return item;
-      return { ...item, escort: { ...escort, lastPoint } };
+      if (!lastPoint || (escort.lastPoint && isBefore(lastPoint.at, escort.lastPoint.at))) return escort;
+      return { ...escort, lastPoint };
     });
 }
 
@@ -41,16 +40,16 @@ function rankOf({ status, deadline, signalLost, lastPoint, alarm }: Escort): num
 }
 
 /** The escorts that belong on the desk, most urgent first. */
-export function watchOrder(list: Received[]): Received[] {
+export function watchOrder(list: Escort[]): Escort[] {
   return list
-    .flatMap((item) => {
-      const rank = rankOf(item.escort);
-      return rank === null ? [] : [{ item, rank }];
+    .flatMap((escort) => {
+      const rank = rankOf(escort);
+      return rank === null ? [] : [{ escort, rank }];
     })
     .sort((a, b) => a.rank - b.rank)
-    .map(({ item }) => item);
+    .map(({ escort }) => escort);
 }
 
-export function unacknowledged(list: Received[]): Received[] {
-  return watchOrder(list.filter(({ escort }) => needsAcknowledging(escort)));
+export function unacknowledged(list: Escort[]): Escort[] {
+  return watchOrder(list.filter(needsAcknowledging));
 }

@@ -2,6 +2,7 @@ import { FIRST_CADENCE } from '@campus/domain/rules/pointCadence';
 import { escortSchema, type Escort } from '@campus/domain/schemas/escort';
 import * as z from 'zod';
 import { batteryUseSchema, type BatteryUse } from '../battery/batteryUse';
+import { serverTimeAt } from '../device/serverClock';
 
 const sampleSchema = z.object({ lat: z.number(), lon: z.number(), at: z.number(), batteryPct: z.number().nullable() });
 
@@ -24,13 +25,6 @@ export const walkSchema = z.object({
 });
 export type Walk = z.infer<typeof walkSchema>;
 
-/** An escort, and this device's clock when it came. */
-export type Received = Pick<Walk, 'escort' | 'receivedAt'>;
-
-export function received(escort: Escort): Received {
-  return { escort, receivedAt: Date.now() };
-}
-
 export function newWalk(escort: Escort, receivedAt: number): Walk {
   return {
     escort,
@@ -47,19 +41,19 @@ export function newWalk(escort: Escort, receivedAt: number): Walk {
   };
 }
 
-/** The server's clock when this device's shows `now`. */
-export function serverNow({ escort, receivedAt }: Received, now: number): number {
-  return Date.parse(escort.serverTime) + Math.max(0, now - receivedAt);
-}
-
-/** Negative once the deadline has passed. */
-export function msLeft(walk: Received, now: number): number {
-  return Date.parse(walk.escort.deadline) - serverNow(walk, now);
+/** Negative once the deadline has passed. `now` is this device's clock. */
+export function msLeft({ escort, receivedAt }: Walk, now: number): number {
+  return Date.parse(escort.deadline) - serverTimeAt({ serverTime: Date.parse(escort.serverTime), receivedAt }, now);
 }
 
 /** Whether this device shares its position. A laptop left at home shows the walk, and must not say where the walker is. */
 export function isTrackedHere(walk: Walk | null | undefined): walk is Walk & { batteryUse: BatteryUse } {
   return Boolean(walk?.batteryUse);
+}
+
+/** Whether this device is in the walker's hand: it tracks, or Help was pressed on it. */
+export function isHeld(walk: Walk | null | undefined): boolean {
+  return Boolean(walk && (walk.batteryUse || walk.lastPressAt > 0));
 }
 
 export function isAlarmed(walk: Walk): boolean {

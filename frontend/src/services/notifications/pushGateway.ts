@@ -1,19 +1,21 @@
 import { inBackground } from '@/utils/inBackground';
 import { newClientId } from '@/utils/ids';
 import { createSignal } from '@/utils/signal';
+import { currentSession } from '../session/credentials';
 import { readPreferences } from '../session/preferences';
 import { keyValue } from '../storage/keyValue';
+import { createTurns } from '../storage/turns';
 import { notifier } from './notifier';
 import type { Notice, PushGateway } from './types';
 
 const TOKEN_KEY = 'pushToken';
 
 const received = createSignal<Notice>();
+const withdrawn = createSignal<string>();
 
-/** The vendor-free gateway: socket events feed it through `deliverNotice`, so it works only while the app runs. */
+/** The vendor-free gateway: the catch-up feeds it through `deliverNotice`, so it works only while the app runs. */
 export const pushGateway: PushGateway = {
   register: async () => {
-    await notifier.prepare();
     const token = (await keyValue.get(TOKEN_KEY)) ?? `socket:${newClientId()}`;
     await keyValue.set(TOKEN_KEY, token);
     return token;
@@ -22,22 +24,31 @@ export const pushGateway: PushGateway = {
   onOpen: notifier.onOpen,
 };
 
-async function deliver(notice: Notice): Promise<void> {
-  const canBeMuted = notice.channel === 'alerts' || notice.channel === 'updates';
-  if (canBeMuted && (await readPreferences()).notifications === 'urgent') return;
-  received.emit(notice);
-  await notifier.show(notice);
+/** Keeps a notice and its recall in order, though both wait for the disk or the system. */
+const inTurn = createTurns();
+
+async function isMuted({ channel }: Notice): Promise<boolean> {
+  if (channel !== 'alerts' && channel !== 'updates') return false;
+  return (await readPreferences().catch(() => undefined))?.notifications === 'urgent';
 }
 
 export function deliverNotice(notice: Notice): void {
-  inBackground(deliver(notice));
+  const userId = currentSession.getState()?.user.id;
+  const deliver = async (): Promise<void> => {
+    if ((await isMuted(notice)) || currentSession.getState()?.user.id !== userId) return;
+    received.emit(notice);
+    inBackground(inTurn(notice.id, () => notifier.show(notice)));
+  };
+  inBackground(inTurn('notices', deliver));
 }
 
-const withdrawn = createSignal<string>();
 export const onNoticeWithdrawn = withdrawn.listen;
 
 /** Takes back a notice that is no longer true, from the tray and from the screen. */
 export function recallNotice(id: string): void {
-  withdrawn.emit(id);
-  inBackground(notifier.cancel(id));
+  const recall = (): Promise<void> => {
+    withdrawn.emit(id);
+    return Promise.resolve(inBackground(inTurn(id, () => notifier.cancel(id))));
+  };
+  inBackground(inTurn('notices', recall));
 }

@@ -7,6 +7,12 @@ export interface Notice {
   id: string;
   title: string;
   body: string;
+  /** Shown in place of the body inside the app, and never given to the system. */
+  preview?: string;
+  /** The organization's name. */
+  source?: string;
+  /** The app has a screen of its own for it. */
+  trayOnly?: true;
   channel: Channel;
   /** The app path that a tap opens. */
   link: string;

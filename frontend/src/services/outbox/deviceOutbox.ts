@@ -1,3 +1,4 @@
+import { after } from '@/utils/after';
 import { api } from '../api/api';
 import { photoFiles } from '../media/photoFiles';
 import { exclusive } from '../storage/exclusive';
@@ -17,10 +18,7 @@ export function outboxOf(userId: string): Outbox {
     photos: photoFiles(userId),
     exclusive,
     now: Date.now,
-    after: (ms, run) => {
-      const timer = setTimeout(run, ms);
-      return () => clearTimeout(timer);
-    },
+    after,
   });
   open = { userId, outbox };
   return outbox;

@@ -1,11 +1,17 @@
+import type { News } from '@campus/domain/schemas/news';
+import type { ReportDetail } from '@campus/domain/schemas/report';
 import { hashKey, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import { inBackground } from '@/utils/inBackground';
+
+export type CachedNews = Pick<News, 'reports' | 'omittedUpTo'>;
 
 export const REPORT_KEYS = {
   list: (orgId: string, side: 'reporter' | 'desk'): QueryKey => ['reports', orgId, side],
   counts: (orgId: string): QueryKey => ['reports', orgId, 'counts'],
   detail: (id: string): QueryKey => ['report', id, 'detail'],
   messages: (id: string): QueryKey => ['report', id, 'messages'],
+  /** Written by the catch-up. Notices follow it. */
+  news: ['news'],
 };
 
 /** For each key that is being fetched, whether it has been asked for again since. */
@@ -35,4 +41,12 @@ export function refreshReport(client: QueryClient, { id, orgId }: { id: string; 
   refresh(client, REPORT_KEYS.list(orgId, 'reporter'));
   refresh(client, REPORT_KEYS.detail(id));
   refresh(client, REPORT_KEYS.counts(orgId));
+}
+
+/** Shows a report that the server has just returned, unless a later state of it is already known. */
+export function rememberReport(queryClient: QueryClient, report: ReportDetail): void {
+  queryClient.setQueryData<ReportDetail>(REPORT_KEYS.detail(report.id), (known) =>
+    known && known.updatedAt >= report.updatedAt ? known : report,
+  );
+  refreshReport(queryClient, report);
 }

@@ -79,6 +79,7 @@ function installSystem(appState) {
       },
     },
     '@/services/media/photoFiles': { photoFiles: () => ({ erase: async () => {} }) },
+    '@/services/live/deviceLive': { goLive: () => () => {} },
     '@/services/sharing/sharing': { sharing: { discardImage: async () => {} } },
     '@/services/storage/cacheStore': { cacheStore: { clear: async () => {} } },
     '@/services/notifications/notifier': {

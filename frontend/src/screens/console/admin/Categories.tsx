@@ -1,3 +1,4 @@
+import { DESK_NAMES } from '@campus/domain/rules/access';
 import { SUGGESTED_CATEGORIES } from '@campus/domain/rules/suggestedCategories';
 import { foldForSearch } from '@campus/domain/rules/text';
 import type { Category } from '@campus/domain/schemas/organization';
@@ -8,7 +9,7 @@ import { ErrorCallout } from '@/components/common/Callout';
 import { Card } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { Loaded } from '@/components/common/States';
-import { DESK_NAMES, joinFacts } from '@/components/reports/wording';
+import { joinFacts } from '@/components/reports/wording';
 import { useAddSuggestedCategories } from '@/hooks/organizations/useAdmin';
 import { useCategories } from '@/hooks/organizations/useCategories';
 import { countOf } from '@/utils/format';

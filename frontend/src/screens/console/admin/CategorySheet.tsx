@@ -1,4 +1,4 @@
-import { DESTINATIONS } from '@campus/domain/rules/access';
+import { DESTINATIONS, DESK_NAMES } from '@campus/domain/rules/access';
 import { LIMITS } from '@campus/domain/rules/limits';
 import { newCategory, type Category } from '@campus/domain/schemas/organization';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -12,7 +12,6 @@ import { Choices } from '@/components/common/Chip';
 import { FormField } from '@/components/common/Field';
 import { SwitchRow } from '@/components/common/ListRow';
 import { Sheet } from '@/components/common/Sheet';
-import { DESK_NAMES } from '@/components/reports/wording';
 import { useSaveCategory } from '@/hooks/organizations/useAdmin';
 
 /** One phrase a line. A fault in any of them is shown on the one field that holds them all. */

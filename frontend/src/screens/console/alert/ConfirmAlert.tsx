@@ -8,6 +8,7 @@ import { useAudienceSize, useSendAlert } from '@/hooks/alerts/useAlerts';
 import { useOrg } from '@/hooks/organizations/useOrgs';
 import { useServerConfig } from '@/hooks/server/useServerConfig';
 import { NetworkFailure } from '@/services/api/failures';
+import { serverClock } from '@/services/device/deviceServerClock';
 import { countOf } from '@/utils/format';
 import { expiryOf, type AlertForm } from './alertForm';
 
@@ -32,7 +33,8 @@ export function ConfirmAlert({ alert, clientId, onSent, onClose }: Props): React
   const audience = members === undefined ? 'every member' : countOf(members, 'member');
 
   const confirm = (): void => {
-    const expiresAt = new Date(expiryOf(alert, Date.now()) ?? Date.now()).toISOString();
+    const now = serverClock.now();
+    const expiresAt = new Date(expiryOf(alert, now) ?? now).toISOString();
     send.mutate({ title, body, severity, expiresAt, clientId }, { onSuccess: onSent });
   };
 

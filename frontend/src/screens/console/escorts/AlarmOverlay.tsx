@@ -1,5 +1,6 @@
 import { SECOND } from '@campus/domain/rules/time';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { Escort } from '@campus/domain/schemas/escort';
+import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -16,28 +17,25 @@ import { CampusMap } from '@/components/map/CampusMap';
 import { useCampusMap } from '@/hooks/places/useCampusMap';
 import { useWalk } from '@/hooks/escorts/useEscort';
 import { useAcknowledgeAlarm, useAlarms } from '@/hooks/escorts/useEscortDesk';
-import { useNow } from '@/hooks/device/useNow';
+import { useServerNow } from '@/hooks/device/useNow';
 import { useOrg, useOrgs } from '@/hooks/organizations/useOrgs';
 import { deskSound } from '@/services/device/deskSound';
-import { isTrackedHere, serverNow, type Received } from '@/services/escort/walk';
-import { notifier } from '@/services/notifications/notifier';
+import { isHeld } from '@/services/escort/walk';
 import { changePreferences } from '@/store/sessionStore';
 import { COLUMN_WIDTH, radius, space, themedStyles } from '@/theme';
 import { countOf, formatSpan } from '@/utils/format';
-import { inBackground } from '@/utils/inBackground';
 import { useOpenEscort } from './useOpenEscort';
 
 interface Props {
-  item: Received;
+  escort: Escort;
   others: number;
   onHide: () => void;
 }
 
-function Alarm({ item, others, onHide }: Props): ReactElement {
+function Alarm({ escort, others, onHide }: Props): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const { escort } = item;
-  const now = serverNow(item, useNow(SECOND));
+  const now = useServerNow(SECOND);
   const campus = useCampusMap();
   const elsewhere = useOrg().id !== escort.orgId;
   const orgName = useOrgs().data?.find(({ id }) => id === escort.orgId)?.name;
@@ -96,33 +94,15 @@ function Alarm({ item, others, onHide }: Props): ReactElement {
   );
 }
 
-/** Covers every screen, and sounds, for as long as an alarm is unacknowledged. */
+/** Covers every screen for as long as an alarm is unacknowledged, unless it is that of the officer who holds this device. */
 export function AlarmOverlay(): ReactElement | null {
-  const { data = [], dataUpdatedAt } = useAlarms();
+  const { alarms, hide } = useAlarms();
   const walk = useWalk();
-  const [hiddenAt, setHiddenAt] = useState<number>();
-
-  // An officer who calls for help may be hiding: the phone in their own hand stays quiet.
-  const ownId = walk && (isTrackedHere(walk) || walk.lastPressAt > 0) ? walk.escort.id : undefined;
-  const alarms = hiddenAt === dataUpdatedAt ? [] : data.filter(({ escort }) => escort.id !== ownId);
-  const [first] = alarms;
-  const id = first?.escort.id;
-
-  useEffect(() => {
-    if (!id) return;
-    const stopSiren = deskSound.siren();
-    const notice = { id: `alarm-${id}`, title: 'Escort alarm', body: 'A walker needs security now.' };
-    inBackground(notifier.show({ ...notice, channel: 'emergency', link: `/console/escorts/${id}` }));
-    return () => {
-      stopSiren();
-      inBackground(notifier.cancel(notice.id));
-    };
-  }, [id]);
-
+  const [first, ...others] = alarms.filter(({ id }) => id !== walk?.escort.id || !isHeld(walk));
   if (!first) return null;
   return (
     <TopLayer label="Escort alarm">
-      <Alarm key={id} item={first} others={alarms.length - 1} onHide={() => setHiddenAt(dataUpdatedAt)} />
+      <Alarm key={first.id} escort={first} others={others.length} onHide={hide} />
     </TopLayer>
   );
 }

@@ -16,8 +16,7 @@ import { EscortBadges } from '@/components/escort/EscortBadges';
 import { EscortFacts } from '@/components/escort/EscortFacts';
 import { alarmReason } from '@/components/escort/wording';
 import { useAcknowledgeAlarm, useCloseAlarm } from '@/hooks/escorts/useEscortDesk';
-import { useNow } from '@/hooks/device/useNow';
-import { serverNow, type Received } from '@/services/escort/walk';
+import { useServerNow } from '@/hooks/device/useNow';
 import { space } from '@/theme';
 import { formatTime } from '@/utils/format';
 
@@ -63,14 +62,13 @@ function AlarmCard({ escort, onClosed }: { escort: Escort; onClosed: () => void 
 }
 
 interface Props {
-  item: Received;
+  escort: Escort;
   places: Place[];
   onBack: () => void;
 }
 
-export function EscortDetail({ item, places, onBack }: Props): ReactElement {
-  const { escort } = item;
-  const now = serverNow(item, useNow(SECOND));
+export function EscortDetail({ escort, places, onBack }: Props): ReactElement {
+  const now = useServerNow(SECOND);
   return (
     <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
       <Row gap="xs" style={styles.bar}>

@@ -23,19 +23,19 @@ export function EscortsDesk({ selectedId }: { selectedId?: string }): ReactEleme
   const open = useOpenEscort();
   const query = useDeskEscorts();
   const list = query.data;
-  const selected = list?.find(({ escort }) => escort.id === selectedId);
-  const trail = useEscortTrail(selected?.escort.id);
+  const selected = list?.find(({ id }) => id === selectedId);
+  const trail = useEscortTrail(selected?.id);
 
   const markers = useMemo(
     () =>
       selected
-        ? [...walkerMarkers(selected.escort, true), destinationMarker(selected.escort)]
-        : (list ?? []).flatMap(({ escort }, _, all) =>
+        ? [...walkerMarkers(selected, true), destinationMarker(selected)]
+        : (list ?? []).flatMap((escort, _, all) =>
             walkerMarkers(escort, all.length <= MOST_NAMES || escort.status === 'alarm'),
           ),
     [list, selected],
   );
-  const lastPoint = selected?.escort.lastPoint;
+  const lastPoint = selected?.lastPoint;
 
   return (
     <View style={wide ? styles.beside : styles.above}>
@@ -43,20 +43,20 @@ export function EscortsDesk({ selectedId }: { selectedId?: string }): ReactEleme
         campus={campus}
         markers={markers}
         trail={trail && lastPoint ? [...trail, lastPoint] : undefined}
-        focusKey={selected?.escort.id}
+        focusKey={selected?.id}
         onMarkerPress={selected ? undefined : open}
         label="Live map of escorts"
         style={wide ? styles.wideMap : styles.narrowMap}
       />
       <View style={wide ? styles.side : styles.below}>
         {selected ? (
-          <EscortDetail key={selected.escort.id} item={selected} places={campus.places} onBack={() => open()} />
+          <EscortDetail key={selected.id} escort={selected} places={campus.places} onBack={() => open()} />
         ) : (
           <FlatList
             tabIndex={0}
             data={list}
-            keyExtractor={({ escort }) => escort.id}
-            renderItem={({ item }) => <EscortRow escort={item.escort} onOpen={open} />}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => <EscortRow escort={item} onOpen={open} />}
             windowSize={5}
             contentContainerStyle={styles.list}
             ListHeaderComponent={

@@ -9,10 +9,11 @@ import { EmptyState } from '@/components/common/States';
 import { OPEN_REPORTS, QueueFilters } from '@/components/console/QueueFilters';
 import { ReportCard } from '@/components/reports/ReportCard';
 import { useCategories } from '@/hooks/organizations/useCategories';
-import { useNow } from '@/hooks/device/useNow';
+import { useServerNow } from '@/hooks/device/useNow';
 import { useOrg } from '@/hooks/organizations/useOrgs';
 import { useAnsweredAfterResolving, useQueue } from '@/hooks/reports/useReports';
 import { useShortcuts } from '@/hooks/device/useShortcuts';
+import { serverClock } from '@/services/device/deviceServerClock';
 
 interface Props {
   selectedId: string | undefined;
@@ -26,8 +27,8 @@ interface RowProps extends Pick<Props, 'onOpen'> {
 }
 
 function TickingCard({ report, selected, onOpen }: RowProps): ReactElement {
-  const countsSeconds = report.status === 'submitted' && Date.now() - Date.parse(report.createdAt) < MINUTE;
-  const now = useNow(countsSeconds ? SECOND : 15 * SECOND);
+  const countsSeconds = report.status === 'submitted' && serverClock.now() - Date.parse(report.createdAt) < MINUTE;
+  const now = useServerNow(countsSeconds ? SECOND : 15 * SECOND);
   return <ReportCard report={report} side="desk" now={now} selected={selected} onPress={() => onOpen(report.id)} />;
 }
 

@@ -1,4 +1,4 @@
-import { otherDesk } from '@campus/domain/rules/access';
+import { otherDesk, DESK_NAMES } from '@campus/domain/rules/access';
 import { acceptsMessages, nextStatuses, type ReportStatus } from '@campus/domain/rules/status';
 import type { Report } from '@campus/domain/schemas/report';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
@@ -7,7 +7,6 @@ import { Button } from '@/components/common/Button';
 import { ErrorCallout } from '@/components/common/Callout';
 import { Row, Stack } from '@/components/common/Layout';
 import { ConfirmSheet } from '@/components/common/Sheet';
-import { DESK_NAMES } from '@/components/reports/wording';
 import { useChangeStatus, useHandOver } from '@/hooks/reports/useReports';
 import { useShortcuts } from '@/hooks/device/useShortcuts';
 import { space } from '@/theme';

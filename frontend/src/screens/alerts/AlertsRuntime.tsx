@@ -1,6 +1,0 @@
-import { useLiveAlerts } from '@/hooks/alerts/useAlerts';
-
-export function AlertsRuntime(): null {
-  useLiveAlerts();
-  return null;
-}

@@ -1,0 +1,2 @@
+export const ORGS_KEY = ['orgs'];
+export const CATEGORIES_KEY = ['categories'];

@@ -1,0 +1,28 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { inBackground } from '@/utils/inBackground';
+import type { Unsubscribe } from '@/utils/signal';
+import { inForeground } from '../device/foreground';
+import { onNetworkChange } from '../device/network';
+import { rememberReport } from '../reports/reportCache';
+import { connection } from '../websocket/realtime';
+import { setBackgroundSending } from './backgroundSending';
+import { isOnServer } from './item';
+import type { Outbox } from './outbox';
+
+/** Sends whenever there is reason to think that it will work, and shows the screens what the server confirms. */
+export function keepSending(outbox: Outbox, queryClient: QueryClient): Unsubscribe {
+  const sendIf = (promising: boolean): void => void (promising && inBackground(outbox.sendNow()));
+  let registered: boolean | undefined;
+  const stops = [
+    connection.subscribe((state) => sendIf(state === 'online' || state === 'polling')),
+    onNetworkChange(sendIf),
+    inForeground.subscribe(sendIf),
+    outbox.onConfirmed((report) => rememberReport(queryClient, report)),
+    outbox.items.subscribe((items = []) => {
+      const waiting = items.some((item) => !isOnServer(item));
+      if (waiting !== registered) inBackground(setBackgroundSending((registered = waiting)));
+    }),
+  ];
+  sendIf(true);
+  return () => stops.forEach((stop) => stop());
+}
