@@ -120,7 +120,7 @@ test.each([
   ['alert:new', { severity: 'emergency' }, 'alert:new', { severity: 'emergency' }],
   ['report:new', { destination: 'novel' }, 'report:new', { destination: 'security' }],
   ['report:status', { status: 'resolved' }, 'report:status', { status: 'resolved' }],
-  ['report:status', { status: 'novel' }, 'report:updated', { status: 'novel' }],
+  ['report:status', { status: 'novel' }, 'report:status', { status: 'submitted' }],
   ['novel:event', {}, 'novel:event', {}],
 ])('the event %s with %j is read as %s with %j', (sent, fields, name, read) => {
   expect(readEvent(sent, { orgId: 'a', ...fields })).toEqual({ name, payload: { orgId: 'a', ...read } });

@@ -33,6 +33,8 @@ export async function startAnnouncer(setup: LiveSetup): Promise<Unsubscribe> {
     openLedger(setup, 'ownNews'),
     openLedger(setup, 'deskNews'),
   ]);
+  /** Alerts that an earlier run announced. Until the first catch-up, that the cache lacks one does not show it to be over. */
+  const unaccounted = new Set(alerts.ids());
   let cancelExpiry: Unsubscribe | undefined;
   let stopSiren: Unsubscribe | undefined;
   let chimedAt = -Infinity;
@@ -43,9 +45,13 @@ export async function startAnnouncer(setup: LiveSetup): Promise<Unsubscribe> {
 
   function matchAlerts(): void {
     const now = clock.now();
-    const active = queryClient.getQueryData<Alert[]>(ALERT_KEYS.active)?.filter((alert) => !isExpired(alert, now));
-    if (!active) return;
-    alerts.match([...active].reverse().map((alert) => ({ id: alert.id, notice: alertNotice(alert, sourceOf(alert)) })));
+    const known = queryClient.getQueryData<Alert[]>(ALERT_KEYS.active) ?? [];
+    const active = known.filter((alert) => !isExpired(alert, now));
+    for (const { id } of known) unaccounted.delete(id);
+    alerts.match([
+      ...[...unaccounted].map((id) => ({ id, notice: null })),
+      ...[...active].reverse().map((alert) => ({ id: alert.id, notice: alertNotice(alert, sourceOf(alert)) })),
+    ]);
     cancelExpiry?.();
     // No event tells of an expiry. A timer cannot span a year.
     const nextMs = Math.min(DAY, ...active.map(({ expiresAt }) => Date.parse(expiresAt) - now));
@@ -65,6 +71,7 @@ export async function startAnnouncer(setup: LiveSetup): Promise<Unsubscribe> {
   }
 
   function matchNews(): void {
+    unaccounted.clear();
     const news = queryClient.getQueryData<CachedNews>(REPORT_KEYS.news);
     const sideOf = (wanted: ReportNews['side']): ReportNews[] =>
       news?.reports.filter(({ side }) => side === wanted).reverse() ?? [];

@@ -17,6 +17,7 @@ export interface Announcement {
 /** What this device has announced of one topic, and has not taken back. */
 export interface Ledger {
   has: (id: string) => boolean;
+  ids: () => string[];
   /** Announces what is new among these, takes back what is no longer among them, and says whether it announced any. */
   match: (current: readonly Announcement[]) => boolean;
 }
@@ -30,6 +31,7 @@ export async function openLedger({ store, userId, notices }: LiveSetup, topic: s
 
   return {
     has: (id) => told.has(id),
+    ids: () => [...told.keys()],
     match: (current) => {
       const before = told;
       const fresh = current.filter(({ id }) => !before.has(id));

@@ -47,8 +47,8 @@ export function createNewsCheck({ api, queryClient, clock, session, saveUser, us
     if (revoked)
       for (const key of ['reports', 'report', 'photo', 'members']) void queryClient.resetQueries({ queryKey: [key] });
     queryClient.setQueryData(ESCORT_KEYS.alarms, news.alarms);
-    queryClient.setQueryData(ALERT_KEYS.active, news.alerts);
     queryClient.setQueryData<CachedNews>(REPORT_KEYS.news, { reports, omittedUpTo });
+    queryClient.setQueryData(ALERT_KEYS.active, news.alerts);
   }
 
   async function read(): Promise<News> {
