@@ -31,3 +31,12 @@ export function findSentMessage(
 export async function insertMessage(db: Db, message: MessageRow): Promise<void> {
   await db.insertInto('messages').values(message).execute();
 }
+
+export async function lastMessageTime(db: Db, reportId: string): Promise<number | null> {
+  const { at } = await db
+    .selectFrom('messages')
+    .select(db.fn.max<number | null>('createdAt').as('at'))
+    .where('reportId', '=', reportId)
+    .executeTakeFirstOrThrow();
+  return at;
+}

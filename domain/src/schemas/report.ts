@@ -85,6 +85,8 @@ export type ReportChange = z.infer<typeof reportChangeSchema>;
 
 export const reportDetailSchema = reportSchema.extend({
   history: z.array(reportChangeSchema),
+  /** By this, an app knows whether it has all the messages. */
+  lastMessageAt: instant.nullable(),
   /** How far the caller has read, on each side. Null before their first look. */
   readUpTo: z.object({ reporter: instant.nullable(), desk: instant.nullable() }),
   /** The reporter is no longer a member, so no reply reaches them. Never set for a hidden name, which it would betray. */

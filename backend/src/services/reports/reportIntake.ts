@@ -106,6 +106,7 @@ async function acceptReport(context: Context, caller: Caller, org: MemberOrg, in
     photos,
     read: NOTHING_READ,
     changes: [],
+    lastMessageAt: null,
     reporterLeft: false,
   });
 }

@@ -2,7 +2,7 @@ import { DELETED_USER_NAME, HIDDEN_REPORTER_NAME, type Side } from '@campus/doma
 import type { Message, Photo, Report, ReportChange, ReportDetail } from '@campus/domain/schemas/report';
 import type { Db, PhotoRow } from '../../database/tables';
 import { findMember } from '../../repository/members';
-import type { NamedMessage } from '../../repository/messages';
+import { lastMessageTime, type NamedMessage } from '../../repository/messages';
 import { photosOfReports } from '../../repository/photos';
 import { UNREAD_KINDS } from '../../repository/reportNews';
 import { changesOf, type NamedChange } from '../../repository/reports';
@@ -75,14 +75,17 @@ interface DetailParts {
   photos: PhotoRow[];
   read: ReadState;
   changes: NamedChange[];
+  lastMessageAt: number | null;
   reporterLeft: boolean;
 }
 
-export function detailView(access: ReportAccess, { photos, read, changes, reporterLeft }: DetailParts): ReportDetail {
+export function detailView(access: ReportAccess, parts: DetailParts): ReportDetail {
+  const { photos, read, changes, lastMessageAt, reporterLeft } = parts;
   const markOf = (side: Side): string | null => iso(read.markOf(access.report.id, side, access.callerId));
   return {
     ...reportView(access, photos, read),
     history: changes.flatMap(changeViews),
+    lastMessageAt: iso(lastMessageAt),
     readUpTo: { reporter: markOf('reporter'), desk: markOf('desk') },
     reporterLeft,
   };
@@ -94,6 +97,7 @@ export async function reportDetail(db: Db, access: ReportAccess): Promise<Report
     photos: await photosOfReports(db, [id]),
     read: await readStateOf(db, [id]),
     changes: await changesOf(db, id),
+    lastMessageAt: await lastMessageTime(db, id),
     reporterLeft: !anonymous && !access.mine && !(reporterId && (await findMember(db, orgId, reporterId))),
   });
 }

@@ -1,7 +1,7 @@
 import { DESK_NAMES, type Role } from '@campus/domain/rules/access';
 import { STATUS_LABELS } from '@campus/domain/rules/status';
 import type { Message, ReportChange } from '@campus/domain/schemas/report';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { radius, space, themedStyles, useColors } from '@/theme';
 import { formatTime } from '@/utils/format';
@@ -16,20 +16,26 @@ const TITLES: Partial<Record<Role, string>> = {
   admin: 'Staff',
 };
 
+const RECEIPTS = { read: 'Read', undeliverable: 'Not delivered' };
+
 interface Props {
   message: Message;
   /** From the reader's side of the thread. */
   ours: boolean;
   named: boolean;
+  /** It is on the server, where the other side can read it. */
+  ticked: boolean;
+  receipt?: keyof typeof RECEIPTS;
   photo?: ReactNode;
+  ref?: Ref<View>;
 }
 
-export function Bubble({ message, ours, named, photo }: Props): ReactElement {
+export function Bubble({ message, ours, named, ticked, receipt, photo, ref }: Props): ReactElement {
   const styles = useStyles();
   const { brand, ink, muted } = useColors();
   const quiet = ours ? brand.onSolid : muted;
   return (
-    <View style={[styles.bubble, ours ? styles.ours : styles.theirs]}>
+    <View ref={ref} style={[styles.bubble, ours ? styles.ours : styles.theirs]}>
       {named && (
         <AppText variant="label" color={ours ? brand.onSolid : brand.text}>
           {joinFacts(message.authorName, TITLES[message.authorRole])}
@@ -43,9 +49,9 @@ export function Bubble({ message, ours, named, photo }: Props): ReactElement {
       )}
       <Row gap="xs" style={styles.time}>
         <AppText variant="tiny" color={quiet}>
-          {formatTime(message.createdAt)}
+          {joinFacts(formatTime(message.createdAt), receipt && RECEIPTS[receipt])}
         </AppText>
-        {ours && <Icon name="done" size={14} color={quiet} />}
+        {ticked && <Icon name={receipt === 'read' ? 'done-all' : 'done'} size={14} color={quiet} />}
       </Row>
     </View>
   );

@@ -1,10 +1,12 @@
 import type { Side } from '@campus/domain/rules/access';
 import type { Message, Photo, ReportDetail } from '@campus/domain/schemas/report';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { Bubble, ChangeLine } from '@/components/chat/Bubble';
-import { ErrorCallout } from '@/components/common/Callout';
+import { Button } from '@/components/common/Button';
+import { Callout } from '@/components/common/Callout';
 import { Stack } from '@/components/common/Layout';
 import { EmptyState, Loaded } from '@/components/common/States';
 import { PhotoViewer } from '@/components/photos/PhotoViewer';
@@ -14,10 +16,13 @@ import { OrgContext, useOrg, useOrgs } from '@/hooks/organizations/useOrgs';
 import { useMarkSeen } from '@/hooks/reports/useMarkSeen';
 import { useReport } from '@/hooks/reports/useReports';
 import { isRefusal } from '@/services/api/failures';
+import { isFromSide, markOf, receiptOf, seenUpTo, settledUpTo } from '@/services/reports/reading';
+import { connection } from '@/services/websocket/realtime';
 import { space } from '@/theme';
 import { OriginalReport } from './OriginalReport';
 import { ReplyBox } from './ReplyBox';
 import { FullPhoto, Thumbnail } from './ServerPhoto';
+import { useThreadScroll } from './useThreadScroll';
 
 interface Props {
   reportId: string;
@@ -34,49 +39,85 @@ interface ConversationProps extends Omit<Props, 'reportId'> {
 
 function Conversation({ report, checkedAt, messages, side, banner }: ConversationProps): ReactElement {
   const [viewing, setViewing] = useState<Photo | null>(null);
-  useMarkSeen(report, side, useIsOnView(), checkedAt);
+  const looking = useIsOnView() && !viewing;
+  // The strip above already says so.
+  const offline = useStore(connection) === 'offline';
 
   const posted = messages.data ?? [];
   const entries = [...posted, ...report.history].sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
   const photos = [...report.photos, ...posted.flatMap(({ photo }) => photo ?? [])];
+  const lastOurs = posted.findLast((message) => isFromSide(message, side));
 
-  // Staff start at the report, unless a reply waits. After that, each new message is brought into view.
-  const scroller = useRef<ScrollView>(null);
-  const shown = useRef(side === 'reporter' || (report.unreadByStaff && report.seenAt !== null) ? 0 : undefined);
-  function showNewMessages(): void {
-    if (posted.length > (shown.current ?? Infinity)) scroller.current?.scrollToEnd({ animated: false });
-    shown.current = posted.length;
+  const [settledAtOpening] = useState(() => settledUpTo(report, side));
+  const readUpTo = Math.max(settledAtOpening, markOf(report, side));
+  const fresh = posted.filter((message) => !isFromSide(message, side) && Date.parse(message.createdAt) > readUpTo);
+  // Staff start at the report, unless they have read it and a reply waits.
+  const [opensAtMessages] = useState(side === 'reporter' || (report.unreadByStaff && markOf(report, side) > 0));
+  const scroll = useThreadScroll({
+    newIds: fresh.map(({ id }) => id),
+    entryCount: messages.data && entries.length,
+    ownCount: posted.filter(({ clientId }) => clientId).length,
+    opensAtMessages,
+    looking,
+  });
+  const firstUnseen = fresh.find(({ id }) => id === scroll.unseenIds[0]);
+  useMarkSeen(report, side, looking ? seenUpTo(report, posted, firstUnseen) : null, checkedAt);
+
+  function bubbleOf(message: Message): ReactElement {
+    const { id, photo, authorName } = message;
+    const ours = isFromSide(message, side);
+    return (
+      <Bubble
+        key={id}
+        ref={fresh.includes(message) ? scroll.refFor(id) : undefined}
+        message={message}
+        ours={ours}
+        named={!ours || side === 'desk'}
+        receipt={message === lastOurs ? receiptOf(report, message, side) : undefined}
+        ticked={ours && !(side === 'desk' && report.reporterLeft)}
+        photo={photo && <Thumbnail photo={photo} label={`Photo from ${authorName}`} height={150} onOpen={setViewing} />}
+      />
+    );
   }
-  if (messages.data) shown.current ??= posted.length;
 
   return (
     <View style={styles.fill}>
-      <ScrollView
-        ref={scroller}
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        onContentSizeChange={messages.data && showNewMessages}
-        contentContainerStyle={styles.content}
-      >
-        <OriginalReport report={report} onOpenPhoto={setViewing} />
-        {banner}
-        <Stack gap="sm" role="log" aria-label="Messages" aria-live="polite">
-          {entries.map((entry) => {
-            if ('kind' in entry) return <ChangeLine key={entry.id} change={entry} />;
-            const ours = (entry.authorRole === 'reporter') === (side === 'reporter');
-            const photo = entry.photo && (
-              <Thumbnail
-                photo={entry.photo}
-                label={`Photo from ${entry.authorName}`}
-                height={150}
-                onOpen={setViewing}
-              />
-            );
-            return <Bubble key={entry.id} message={entry} ours={ours} named={!ours || side === 'desk'} photo={photo} />;
-          })}
-        </Stack>
-        {!messages.data && <ErrorCallout error={messages.error} onRetry={() => void messages.refetch()} />}
-      </ScrollView>
+      <View ref={scroll.frame} collapsable={false} onLayout={scroll.onResize} style={styles.fill}>
+        <ScrollView
+          ref={scroll.scroller}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={16}
+          onScroll={scroll.onScroll}
+          onContentSizeChange={scroll.onResize}
+          contentContainerStyle={styles.content}
+        >
+          <OriginalReport report={report} onOpenPhoto={setViewing} />
+          {banner}
+          <Stack gap="sm" role="log" aria-label="Messages" aria-live="polite">
+            {entries.map((entry) => ('kind' in entry ? <ChangeLine key={entry.id} change={entry} /> : bubbleOf(entry)))}
+          </Stack>
+        </ScrollView>
+        {scroll.outOfView && (
+          <Button
+            label={`${scroll.unseenIds.length} new`}
+            icon="mark-chat-unread"
+            size="small"
+            onPress={scroll.showUnseen}
+            style={styles.newMessages}
+          />
+        )}
+      </View>
+      {messages.error && !offline && (
+        <View style={styles.gap}>
+          <Callout
+            tone="caution"
+            icon="cloud-off"
+            text="Some messages may be missing."
+            action={{ label: 'Try again', onPress: () => void messages.refetch() }}
+          />
+        </View>
+      )}
       <ReplyBox report={report} side={side} />
       {viewing && (
         <PhotoViewer
@@ -123,5 +164,7 @@ export function Thread({ reportId, side, banner }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  newMessages: { position: 'absolute', right: space.md, bottom: space.sm },
+  gap: { paddingHorizontal: space.md, paddingBottom: space.sm },
   content: { gap: space.md, padding: space.md, paddingTop: space.xs },
 });
