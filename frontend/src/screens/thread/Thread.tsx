@@ -102,7 +102,7 @@ function Conversation({ report, checkedAt, messages, side, banner }: Conversatio
           <Button
             label={`${scroll.unseenIds.length} new`}
             icon="mark-chat-unread"
-            size="small"
+            tone="caution"
             onPress={scroll.showUnseen}
             style={styles.newMessages}
           />
@@ -164,7 +164,7 @@ export function Thread({ reportId, side, banner }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  newMessages: { position: 'absolute', right: space.md, bottom: space.sm },
+  newMessages: { position: 'absolute', alignSelf: 'center', bottom: space.sm },
   gap: { paddingHorizontal: space.md, paddingBottom: space.sm },
   content: { gap: space.md, padding: space.md, paddingTop: space.xs },
 });
