@@ -32,6 +32,29 @@ const sendAlert = (fields = {}) =>
     body: { title: 'Shelter', body: 'Stay in', severity: 'emergency', expiresAt: '2999-01-01T00:00:00Z', ...fields },
   });
 
+test('a reporter who asks is mailed a link, once, when a reply has stood unread for two minutes', async () => {
+  const { dispatcher, reporter, addMember, sendReport } = campus;
+  expect((await reporter.call('updateMe', { body: { mailReplies: true } })).mailReplies).toBe(true);
+  const [unread, read, unasked] = [await sendReport(), await sendReport(), await sendReport({}, await addMember())];
+  const answer = ({ id }) => dispatcher.call('postMessage', { params: { id }, body: { text: 'Officer en route' } });
+  for (const report of [unread, read, unasked]) await answer(report);
+  await server.advance(100 * SECOND);
+  await answer(unread);
+  await reporter.call('markReportSeen', { params: { id: read.id } });
+  expect(recipients('reply')).toEqual([]);
+
+  await server.advance(21 * SECOND);
+  await server.advance(HOUR);
+  expect(recipients('reply')).toEqual(addresses(reporter));
+  expect(mailsAbout('reply')[0].text).toContain(`/reports/${unread.id}`);
+  expect(JSON.stringify(mailsAbout('reply'))).not.toMatch(/Officer|doors|Suspicious/);
+
+  await reporter.call('markReportSeen', { params: { id: unread.id } });
+  await answer(unread);
+  await server.advance(2 * MINUTE + SECOND);
+  expect(recipients('reply')).toEqual(addresses(reporter, reporter));
+});
+
 test('only a security report still waiting after a minute is mailed, once, with a link and none of its text', async () => {
   const { admin, dispatcher, reporter, sendReport } = campus;
   const [taken, deleted, handedOver] = [await sendReport(), await sendReport(), await sendReport()];

@@ -2,10 +2,15 @@ import { Migrator, sql, type Migration } from 'kysely';
 import { StartupError } from '../config/settings';
 import { initial } from './migrations/001-initial';
 import { readMarks } from './migrations/002-read-marks';
+import { replyMail } from './migrations/003-reply-mail';
 import type { Db } from './tables';
 
 /** Append only: a released migration never changes. */
-const MIGRATIONS: Record<string, typeof initial> = { '001-initial': initial, '002-read-marks': readMarks };
+const MIGRATIONS: Record<string, typeof initial> = {
+  '001-initial': initial,
+  '002-read-marks': readMarks,
+  '003-reply-mail': replyMail,
+};
 
 /** After a failure, close the database: that rolls back. */
 export async function migrate(db: Db, postgres: boolean): Promise<void> {

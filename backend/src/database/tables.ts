@@ -15,6 +15,7 @@ export interface UserRow {
   email: string;
   displayName: string;
   named: Flag;
+  mailReplies: Flag;
   createdAt: number;
 }
 
@@ -111,6 +112,8 @@ export interface NewsRow {
   kind: ReportNews['kind'];
   orgId: string;
   at: number;
+  /** When a reporter who asked for it is mailed of this reply, unless they read it first. */
+  mailAt: number | null;
 }
 
 /** How far one person has had one side of a thread on screen. */
@@ -217,7 +220,7 @@ export interface PasskeyRow {
 }
 
 export interface MailRow {
-  kind: 'report' | 'alarm' | 'alert';
+  kind: 'report' | 'reply' | 'alarm' | 'alert';
   /** The id of the report, escort or alert. */
   topicId: string;
   userId: string;

@@ -6,7 +6,7 @@ import type { Job } from './scheduler';
 
 export const JOBS: readonly Job[] = [
   { name: 'escorts', everyMs: SECOND / 4, run: advanceEscorts },
-  ...(['alarm', 'report', 'alert'] as const).map((kind): Job => ({
+  ...(['alarm', 'report', 'reply', 'alert'] as const).map((kind): Job => ({
     name: `${kind} mail`,
     everyMs: SECOND,
     run: (context) => sendDueMail(context, kind),

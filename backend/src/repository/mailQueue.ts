@@ -7,9 +7,9 @@ interface Topic {
   orgId: string;
 }
 
-/** An alert goes to every member, and the rest to the security desk. */
+/** An alert goes to every member, a reply to its reporter if they asked for that, and the rest to the security desk. */
 export async function queueMail(tx: Db, kind: MailRow['kind'], { id, orgId }: Topic, now: number): Promise<void> {
-  const recipients = tx
+  const members = tx
     .selectFrom('memberships')
     .select([
       sql.lit(kind).as('kind'),
@@ -18,8 +18,17 @@ export async function queueMail(tx: Db, kind: MailRow['kind'], { id, orgId }: To
       sql.lit(0).as('attempts'),
       sql.lit(now).as('dueAt'),
     ])
-    .where('orgId', '=', orgId)
-    .where('role', 'in', kind === 'alert' ? ROLES : ROLES.filter(isSecurityStaff));
+    .where('orgId', '=', orgId);
+  const askingReporter = tx
+    .selectFrom('reports')
+    .innerJoin('users', 'users.id', 'reporterId')
+    .select('users.id')
+    .where('reports.id', '=', id)
+    .where('mailReplies', '=', 1);
+  const recipients =
+    kind === 'reply'
+      ? members.where('userId', 'in', askingReporter)
+      : members.where('role', 'in', kind === 'alert' ? ROLES : ROLES.filter(isSecurityStaff));
   await tx
     .insertInto('mail_queue')
     .columns(['kind', 'topicId', 'userId', 'attempts', 'dueAt'])
@@ -28,8 +37,15 @@ export async function queueMail(tx: Db, kind: MailRow['kind'], { id, orgId }: To
     .execute();
 }
 
-/** Each due report or alert is handed to one caller only. */
-export function takeDueTopics(tx: Db, kind: 'report' | 'alert', now: number): Promise<Topic[]> {
+/** Each due report, reply or alert is handed to one caller only. */
+export function takeDueTopics(tx: Db, kind: Exclude<MailRow['kind'], 'alarm'>, now: number): Promise<Topic[]> {
+  if (kind === 'reply')
+    return tx
+      .updateTable('report_news')
+      .set({ mailAt: null })
+      .where('mailAt', '<=', now)
+      .returning(['reportId as id', 'orgId'])
+      .execute();
   return kind === 'report'
     ? tx
         .updateTable('reports')

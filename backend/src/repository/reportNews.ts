@@ -2,12 +2,13 @@ import type { Destination, Side } from '@campus/domain/rules/access';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Db, NewsRow, ReadMarkRow, ReportRow, Tables } from '../database/tables';
 
-export type NamedNews = NewsRow &
+export type NamedNews = Omit<NewsRow, 'mailAt'> &
   Pick<ReportRow, 'destination' | 'status' | 'text'> & { categoryName: string; replyText: string | null };
 
 /** The news that makes a report "Unread". A new report and a status have signs of their own. */
 export const UNREAD_KINDS: readonly NewsRow['kind'][] = ['reply', 'handover'];
 
+/** Later news of the same kind moves `at` alone, so that a run of replies is mailed once. */
 export async function saveNews(tx: Db, news: NewsRow): Promise<void> {
   await tx
     .insertInto('report_news')
@@ -16,7 +17,10 @@ export async function saveNews(tx: Db, news: NewsRow): Promise<void> {
     .execute();
 }
 
-export async function deleteNews(tx: Db, { reportId, side, kind }: Omit<NewsRow, 'orgId' | 'at'>): Promise<void> {
+export async function deleteNews(
+  tx: Db,
+  { reportId, side, kind }: Pick<NewsRow, 'reportId' | 'side' | 'kind'>,
+): Promise<void> {
   await tx
     .deleteFrom('report_news')
     .where('reportId', '=', reportId)
@@ -84,7 +88,7 @@ export function listUnreadNews(
     .leftJoin('messages', (join) =>
       join.onRef('messages.reportId', '=', 'reports.id').onRef('messages.createdAt', '=', 'report_news.at'),
     )
-    .selectAll('report_news')
+    .select(['report_news.reportId', 'report_news.orgId', 'side', 'kind', 'at'])
     .select(['destination', 'status', 'reports.text', 'categories.name as categoryName', 'messages.text as replyText'])
     .orderBy('at', 'desc')
     .limit(limit);

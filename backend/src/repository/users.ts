@@ -14,8 +14,8 @@ export function ensureUser(db: Db, user: UserRow): Promise<UserRow> {
     .executeTakeFirstOrThrow();
 }
 
-export function renameUser(db: Db, id: string, displayName: string): Promise<UserRow | undefined> {
-  return db.updateTable('users').set({ displayName, named: 1 }).where('id', '=', id).returningAll().executeTakeFirst();
+export function saveUser(db: Db, id: string, change: Partial<UserRow>): Promise<UserRow | undefined> {
+  return db.updateTable('users').set(change).where('id', '=', id).returningAll().executeTakeFirst();
 }
 
 /** Holds off other transactions that lock this user until this one ends. */

@@ -17,7 +17,7 @@ export const accountHandlers = {
   signOut: (context, { caller }) => sessions.signOut(context, caller),
   getMe: (_context, { caller }) => sessions.userView(caller),
   getNews: (context, { caller }) => getNews(context, caller),
-  updateMe: (context, { caller, body }) => profile.rename(context, caller, body.displayName),
+  updateMe: (context, { caller, body }) => profile.updateProfile(context, caller, body),
   setPushToken: (context, { caller, body }) => profile.setPushToken(context, caller, body.pushToken),
   deleteMe: (context, { caller }) => deleteAccount(context, caller),
 

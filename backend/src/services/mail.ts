@@ -10,12 +10,13 @@ import { findMember } from '../repository/members';
 import { findOrgBy } from '../repository/orgs';
 import { findReports } from '../repository/reports';
 import type { Context } from './context';
+import { readStateOf } from './reports/readState';
 
 const LEASE_MS = 2 * MINUTE;
 /** About a day of retries. */
 const MAX_ATTEMPTS = 150;
 
-/** Nothing, once the matter is dealt with. Mail to staff holds a link and nothing of the report or the walker. */
+/** Nothing, once the matter is dealt with. Only an alert's mail holds more than a link. */
 async function wordsFor({ db, clock }: Context, { kind, topicId }: MailRow) {
   if (kind === 'report') {
     const [report] = await findReports(db, [topicId]);
@@ -26,6 +27,11 @@ async function wordsFor({ db, clock }: Context, { kind, topicId }: MailRow) {
       text: 'Nobody has acknowledged it yet.',
       path: `/console/reports/${topicId}`,
     };
+  }
+  if (kind === 'reply') {
+    const unread = (await readStateOf(db, [topicId])).unread(topicId, 'reporter').find((news) => news.kind === 'reply');
+    const text = 'Open the app, or this link, to read it.';
+    return unread && { orgId: unread.orgId, subject: 'You have a new reply', text, path: `/reports/${topicId}` };
   }
   if (kind === 'alarm') {
     const escort = await findEscort(db, topicId);
@@ -51,7 +57,8 @@ async function letterFor(context: Context, mail: MailRow): Promise<Letter | unde
   const words = await wordsFor(context, mail);
   const member = words && (await findMember(context.db, words.orgId, mail.userId));
   const org = member && (await findOrgBy(context.db, 'id', member.orgId));
-  if (!org || (mail.kind !== 'alert' && !isSecurityStaff(member.role))) return undefined;
+  const forStaff = mail.kind === 'report' || mail.kind === 'alarm';
+  if (!org || (forStaff && !isSecurityStaff(member.role))) return undefined;
   return {
     to: member.email,
     subject: `${words.subject} (${org.name})`,

@@ -28,7 +28,7 @@ export const ROUTES = {
   deletePasskey: { method: 'DELETE', path: '/auth/passkeys/:id', params, summary: 'Remove a passkey' },
 
   getMe: { method: 'GET', path: '/me', response: account.userSchema, summary: 'Read my account' },
-  updateMe: { method: 'PATCH', path: '/me', body: account.profileRequest, response: account.userSchema, summary: 'Change my name' },
+  updateMe: { method: 'PATCH', path: '/me', body: account.profileChange, response: account.userSchema, summary: 'Change my name, or whether replies are mailed to me' },
   deleteMe: { method: 'DELETE', path: '/me', summary: 'Delete my account' },
   setPushToken: { method: 'PUT', path: '/me/push-token', body: account.pushTokenRequest, summary: 'Store a push token on my memberships' },
   getNews: { method: 'GET', path: '/me/news', query: news.newsQuery, response: news.newsSchema, summary: 'Catch up: my organizations, active alerts, alarms and unread news of reports' },

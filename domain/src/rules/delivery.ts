@@ -10,6 +10,8 @@ const OFFER_CALL_UNDELIVERED_MS = 10 * SECOND;
 const OFFER_CALL_UNSEEN_MS = 60 * SECOND;
 /** How long a security report or an alarm may stand unacknowledged before staff are mailed. */
 export const ESCALATE_AFTER_MS = 60 * SECOND;
+/** How long a reply may stand unread before a reporter who asked for it is mailed. */
+export const MAIL_REPLY_AFTER_MS = 2 * MINUTE;
 export const LATE_FIX_WINDOW_MS = 30 * SECOND;
 export const DRAFT_FRESH_MS = 15 * MINUTE;
 /** How often staff catch up, whatever the socket says, and how often anyone does while it is down. */

@@ -8,6 +8,8 @@ export const userSchema = z.object({
   displayName: z.string(),
   /** False while `displayName` is only the start of the email address. */
   named: z.boolean(),
+  /** The user is mailed a link when staff answer and they do not look. Absent from a session that 0.1.0 stored. */
+  mailReplies: z.boolean().optional(),
   createdAt: instant,
 });
 export type User = z.infer<typeof userSchema>;
@@ -26,6 +28,11 @@ export const verifyRequest = z.object({
 });
 
 export const profileRequest = z.object({ displayName: requiredText('Your name', LIMITS.displayName) });
+
+export const profileChange = profileRequest
+  .extend({ mailReplies: z.boolean() })
+  .partial()
+  .refine((change) => Object.keys(change).length > 0, { path: ['displayName'], error: 'Your name is required.' });
 
 export const pushTokenRequest = z.object({ pushToken: requiredText('The push token', 256) });
 

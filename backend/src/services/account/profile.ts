@@ -1,11 +1,12 @@
 import { DESTINATIONS } from '@campus/domain/rules/access';
 import { DAY } from '@campus/domain/rules/time';
-import type { User } from '@campus/domain/schemas/account';
+import type { profileChange, User } from '@campus/domain/schemas/account';
+import type * as z from 'zod';
 import { saveMember, savePushToken, membershipsOf } from '../../repository/members';
 import { lockOrg } from '../../repository/orgs';
 import { reportersAnsweredBy } from '../../repository/reports';
-import { renameUser } from '../../repository/users';
-import type { Db } from '../../database/tables';
+import { saveUser } from '../../repository/users';
+import { flag, type Db } from '../../database/tables';
 import { found } from '../organizations/access';
 import { rooms, type Caller, type Context } from '../context';
 import { userView } from './sessions';
@@ -31,16 +32,28 @@ export async function nameAnnouncer({ clock, realtime }: Context, tx: Db, userId
   };
 }
 
-export async function rename(context: Context, caller: Caller, displayName: string): Promise<User> {
+async function rename(context: Context, caller: Caller, displayName: string): Promise<User> {
   const { user, announce } = await context.db.transaction().execute(async (tx) => {
     await lockOrgsOf(tx, caller.id);
-    const user = found(await renameUser(tx, caller.id, displayName));
+    const user = found(await saveUser(tx, caller.id, { displayName, named: 1 }));
     for (const membership of await membershipsOf(tx, user.id))
       await saveMember(tx, { ...membership, userId: user.id, displayName, email: user.email });
     return { user, announce: await nameAnnouncer(context, tx, user.id) };
   });
   announce();
   return userView(user);
+}
+
+export async function updateProfile(
+  context: Context,
+  caller: Caller,
+  { displayName, mailReplies }: z.output<typeof profileChange>,
+): Promise<User> {
+  const user =
+    mailReplies === undefined
+      ? caller
+      : found(await saveUser(context.db, caller.id, { mailReplies: flag(mailReplies) }));
+  return displayName === undefined ? userView(user) : rename(context, caller, displayName);
 }
 
 export function setPushToken({ db }: Context, caller: Caller, pushToken: string): Promise<void> {

@@ -1,4 +1,5 @@
 import type { Side } from '@campus/domain/rules/access';
+import { MAIL_REPLY_AFTER_MS } from '@campus/domain/rules/delivery';
 import { DAY } from '@campus/domain/rules/time';
 import type { seenRequest } from '@campus/domain/schemas/report';
 import type * as z from 'zod';
@@ -16,7 +17,8 @@ const STATUS_NEWS_MS = 7 * DAY;
 
 /** Gives one side of a report something to read. */
 export function addNews(tx: Db, report: ReportFields, side: Side, kind: NewsRow['kind'], at: number): Promise<void> {
-  return saveNews(tx, { reportId: report.id, orgId: report.orgId, side, kind, at });
+  const mailAt = side === 'reporter' && kind === 'reply' ? at + MAIL_REPLY_AFTER_MS : null;
+  return saveNews(tx, { reportId: report.id, orgId: report.orgId, side, kind, at, mailAt });
 }
 
 /** Moves the caller's own mark. It announces only what others can notice, since each announcement makes them read again. */
