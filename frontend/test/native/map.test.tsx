@@ -73,6 +73,13 @@ describe('the renderer', () => {
     expect(screen.UNSAFE_queryAllByType(MapView)).toHaveLength(Platform.OS === 'android' ? 0 : 1);
   });
 
+  it('tells Leaflet that it is in a web view, whose canvas a capture would miss', () => {
+    mockHasKey = false;
+    render(map());
+    const told = screen.UNSAFE_queryAllByType(LeafletView).map(({ props }) => props.inWebView);
+    expect(told).toEqual(Platform.OS === 'android' ? [true] : []);
+  });
+
   it('is the system map with a key, and never asks for the Google provider on iOS', () => {
     render(map());
     expect(systemMap().provider).toBeUndefined();
@@ -99,6 +106,28 @@ describe('the system map', () => {
     expect(screen.getByText('<b>Hall</b>')).toBeTruthy();
     expect(screen.UNSAFE_getByType(Circle).props).toMatchObject({ radius: 12, center: { latitude: pin.lat } });
     expect(screen.UNSAFE_getByType(Polyline).props.coordinates).toHaveLength(2);
+  });
+
+  it('keeps the same shapes mounted across a pan over thousands of places, and draws those in view', () => {
+    const places = Array.from({ length: 3000 }, (_, index) => {
+      const east = index * 0.001;
+      const outline = index % 2 ? null : [[ring(0.0002).map(([lon, lat]) => [lon + east, lat])]];
+      return { id: `p${index}`, name: `Place ${index}`, lat: 50, lon: 10 + east, outline };
+    });
+    const shapes = () => [...screen.UNSAFE_getAllByType(Polygon), ...screen.UNSAFE_getAllByType(Circle)];
+    const westEdges = () => shapes().map(({ props }) => (props.center ?? props.coordinates[0]).longitude);
+    open({ campus: { ...campus, places }, markers: [] });
+    const before = shapes();
+    expect(before).toHaveLength(700);
+
+    for (const longitude of [12.9, 10.1, 11.5]) {
+      const drawn = westEdges();
+      const region = { latitude: 50, longitude, latitudeDelta: 0.01, longitudeDelta: 0.0105 };
+      act(() => systemMap().onRegionChangeComplete(region, { isGesture: true }));
+      expect(shapes().map((shape, slot) => shape === before[slot])).toEqual(Array(700).fill(true));
+      expect(westEdges().filter((west) => Math.abs(west - longitude) < 0.0053)).toHaveLength(11);
+      expect(westEdges().filter((west, slot) => west !== drawn[slot]).length).toBeLessThanOrEqual(11);
+    }
   });
 
   it('picks by a tap or by dragging the first marker, but not by pressing a marker', () => {

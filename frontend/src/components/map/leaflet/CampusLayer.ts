@@ -30,15 +30,21 @@ function labelMarker({ place, lines, width, height, drop }: PlaceLabel): L.Marke
 export class CampusLayer {
   private footprints: Footprint[] = [];
   private readonly canvas = document.createElement('canvas');
-  // SVGOverlay positions and scales whatever element it is given.
-  private readonly overlay = L.svgOverlay(this.canvas as unknown as SVGElement, L.latLngBounds([0, 0], [0, 0]), {
-    pane: 'campus',
-  });
+  /** Shown in place of the canvas, where a capture would miss that. */
+  private readonly picture: HTMLImageElement | undefined;
+  private readonly overlay: L.SVGOverlay;
   private readonly labels = L.layerGroup();
 
-  constructor(private readonly map: L.Map) {
+  constructor(
+    private readonly map: L.Map,
+    withoutCanvas: boolean,
+    private readonly onDrawn: () => void,
+  ) {
+    if (withoutCanvas) this.picture = Object.assign(new Image(), { alt: '', onload: onDrawn });
     map.createPane('campus').style.zIndex = '300';
-    this.overlay.addTo(map);
+    // SVGOverlay positions and scales whatever element it is given.
+    const shown = (this.picture ?? this.canvas) as unknown as SVGElement;
+    this.overlay = L.svgOverlay(shown, L.latLngBounds([0, 0], [0, 0]), { pane: 'campus' }).addTo(map);
     this.labels.addTo(map);
   }
 
@@ -68,6 +74,8 @@ export class CampusLayer {
     paintPlaces(pen, { map, origin, size }, visible, scene.palette);
     this.overlay.setBounds(painted);
     this.label(visible, scene);
+    if (this.picture) this.picture.src = canvas.toDataURL();
+    else this.onDrawn();
   }
 
   private label(visible: Footprint[], { inset, markers, interactive }: Scene): void {

@@ -27,16 +27,19 @@ export class LeafletStage {
     host: HTMLElement,
     private scene: Scene,
     private readonly events: SceneEvents,
+    inWebView: boolean,
   ) {
     host.append(this.container);
     const { interactive } = scene;
+    // A still map may be captured. Android's capture misses a web view's canvas, and a browser's misplaces SVG.
+    const withoutCanvas = inWebView && !interactive;
     this.map = L.map(this.container, {
       center: [20, 0],
       zoom: ZOOM.world,
       minZoom: ZOOM.world,
       maxZoom: ZOOM.most,
       zoomSnap: 0.25,
-      preferCanvas: true,
+      preferCanvas: !withoutCanvas,
       fadeAnimation: false,
       trackResize: false,
       worldCopyJump: true,
@@ -48,7 +51,7 @@ export class LeafletStage {
     });
     L.control.scale({ imperial: false }).addTo(this.map);
     if (interactive) L.control.zoom({ position: 'bottomright' }).addTo(this.map);
-    this.campus = new CampusLayer(this.map);
+    this.campus = new CampusLayer(this.map, withoutCanvas, events.onDrawn);
     this.markers = new MarkerLayer(this.map, { onMarkerPress: events.onMarkerPress, onDrop: (at) => this.pick(at) });
 
     this.map.on({
@@ -123,7 +126,6 @@ export class LeafletStage {
   private drawCampus(): void {
     if (!this.isVisible || !this.placesKnown) return;
     this.campus.draw(this.scene, this.tiles !== undefined);
-    this.events.onDrawn();
   }
 
   private fit(): void {

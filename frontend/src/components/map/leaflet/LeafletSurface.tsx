@@ -1,6 +1,6 @@
 import type { Place } from '@campus/domain/schemas/place';
 import { type ComponentType, type ReactElement, useImperativeHandle, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { space, themedStyles } from '@/theme';
 import { AppText } from '../../common/AppText';
 import { captureView } from '../captureView';
@@ -31,6 +31,7 @@ export function LeafletSurface({ view: LeafletView, campus, scene, ref, ...event
         {...events}
         scene={scene}
         tileUrl={campus.tileUrl}
+        inWebView={Platform.OS !== 'web'}
         placesRevision={revisionOf(campus.places)}
         loadPlaces={() => Promise.resolve(campus.places)}
         dom={{ style: { flex: 1 }, nestedScrollEnabled: scene.interactive }}

@@ -11,6 +11,7 @@ import { LeafletStage } from './LeafletStage';
 export interface LeafletViewProps extends SceneEvents {
   scene: Scene;
   tileUrl: string | null;
+  inWebView: boolean;
   /** A web view is sent all its props at each render, so the places are asked for, and only when this changes. */
   placesRevision: number;
   loadPlaces: () => Promise<Place[]>;
@@ -29,12 +30,13 @@ export default function LeafletView(props: LeafletViewProps): ReactElement {
 
   useLayoutEffect(() => {
     if (!host.current) return;
-    const created = new LeafletStage(host.current, latest.current.scene, {
+    const events: SceneEvents = {
       onPick: (point) => latest.current.onPick(point),
       onMarkerPress: (id) => latest.current.onMarkerPress(id),
       onUserMove: () => latest.current.onUserMove(),
       onDrawn: () => latest.current.onDrawn(),
-    });
+    };
+    const created = new LeafletStage(host.current, latest.current.scene, events, latest.current.inWebView);
     setStage(created);
     return () => created.remove();
   }, [scene.interactive]);
