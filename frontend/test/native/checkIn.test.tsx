@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NavigationContainer } from '@react-navigation/native';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import * as Linking from 'expo-linking';
 import * as MailComposer from 'expo-mail-composer';
@@ -13,6 +13,7 @@ import { CheckInScreen } from '@/screens/checkin/CheckInScreen';
 import { contactRecords } from '@/services/checkin/contacts';
 import { readHistory } from '@/services/checkin/history';
 import { sendCheckIn } from '@/services/checkin/sendCheckIn';
+import { connection } from '@/services/websocket/realtime';
 
 jest.mock('expo-mail-composer', () => ({ isAvailableAsync: jest.fn(), composeAsync: jest.fn() }));
 jest.mock('expo-sms', () => ({ isAvailableAsync: jest.fn(), sendSMSAsync: jest.fn() }));
@@ -72,8 +73,11 @@ function installApps(present) {
 
 beforeEach(async () => {
   jest.clearAllMocks();
+  mail.composeAsync.mockReset();
+  sms.sendSMSAsync.mockReset();
   await AsyncStorage.clear();
   installApps(true);
+  connection.setState('online');
   // Android's mail answers "sent" whatever the user did, and its SMS always "unknown".
   mail.composeAsync.mockResolvedValue({ status: 'sent' } as never);
   sms.sendSMSAsync.mockResolvedValue({ result: ios ? 'sent' : 'unknown' });
@@ -81,7 +85,9 @@ beforeEach(async () => {
   jest.mocked(Clipboard.setStringAsync).mockResolvedValue(true);
 });
 
-test('Acceptance 10: Need Help by email opens the composer with the text, link and map image, and is logged', async () => {
+const patiently = { timeout: 20_000 };
+
+async function openScreen() {
   await contactRecords('riley').set(mum.id, mum);
   const client = new QueryClient({
     defaultOptions: { queries: { gcTime: Infinity }, mutations: { gcTime: Infinity } },
@@ -97,9 +103,12 @@ test('Acceptance 10: Need Help by email opens the composer with the text, link a
       </AccountContext>
     </QueryClientProvider>,
   );
-  const patiently = { timeout: 20_000 };
   await screen.findByText(/openstreetmap/, {}, patiently);
   await screen.findByText('Mum', {}, patiently);
+}
+
+test('Acceptance 10: Need Help by email opens the composer with the text, link and map image, and is logged', async () => {
+  await openScreen();
   fireEvent.press(screen.getByText('Need Help'));
   fireEvent.press(screen.getByText('Email'));
 
@@ -121,6 +130,61 @@ test('Acceptance 10: Need Help by email opens the composer with the text, link a
   expect(await readHistory('riley')).toMatchObject([
     { kind: 'help', channel: 'email', lat: 49.26671, lon: -123.25519 },
   ]);
+});
+
+test.each([
+  ['Email', () => mail.composeAsync.mock.calls.map(([{ body, attachments }]) => [body, attachments.length > 0])],
+  ['SMS', () => sms.sendSMSAsync.mock.calls.map(([, text, options]) => [text, options !== undefined])],
+])('%s that may not have gone can be sent again without the picture', async (label, composed) => {
+  if (ios) mail.composeAsync.mockResolvedValueOnce({ status: 'cancelled' } as never);
+  if (ios) sms.sendSMSAsync.mockResolvedValueOnce({ result: 'cancelled' });
+  await openScreen();
+  fireEvent.press(screen.getByText(label));
+  fireEvent.press(await screen.findByText('Send without the picture', {}, patiently));
+
+  await screen.findByText('The message has the map link, but no picture of the map.', {}, patiently);
+  const text = `I'm here and OK\n${LINK}`;
+  expect(composed()).toEqual([
+    [text, true],
+    [text, false],
+  ]);
+  expect(screen.queryByText('Send without the picture')).toBeNull();
+  const logged = () =>
+    screen.getAllByText(new RegExp(`^${ios ? 'Sent by' : 'Opened in'} ${label} · `), { includeHiddenElements: true });
+  await waitFor(() => expect(logged()).toHaveLength(ios ? 1 : 2), patiently);
+});
+
+test('with no data, an SMS is plain text', async () => {
+  connection.setState('offline');
+  expect(await send('sms')).toMatchObject({ imageAttached: false, sendWithoutPicture: undefined });
+  expect(sms.sendSMSAsync.mock.calls).toEqual([[['+16045550100'], TEXT, undefined]]);
+});
+
+test.each(
+  ios
+    ? [
+        ['email', 'sent', ['sent']],
+        ['email', 'cancelled', []],
+        ['email', 'saved', ['opened']],
+        ['sms', 'sent', ['sent']],
+        ['sms', 'cancelled', []],
+      ]
+    : [
+        ['email', 'sent', ['opened']],
+        ['sms', 'unknown', ['opened']],
+      ],
+)('when the %s composer answers "%s", the history holds %j', async (channel, answer, outcomes) => {
+  mail.composeAsync.mockResolvedValue({ status: answer } as never);
+  sms.sendSMSAsync.mockResolvedValue({ result: answer } as never);
+  await send(channel);
+  expect((await readHistory('riley')).map(({ outcome }) => outcome)).toEqual(outcomes);
+  expect(share).not.toHaveBeenCalled();
+});
+
+test('a phone that can text but has no messaging app gets the share sheet', async () => {
+  sms.sendSMSAsync.mockRejectedValue(new Error('No messaging application available'));
+  expect((await send('sms')).outcome).toBe('shared');
+  expect(share.mock.calls[0][0].message).toBe(TEXT);
 });
 
 test('an SMS has the image in the form that each system reads', async () => {

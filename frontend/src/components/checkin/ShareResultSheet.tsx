@@ -8,13 +8,28 @@ import { Callout, ErrorCallout } from '../common/Callout';
 import { Sheet } from '../common/Sheet';
 import { describeOutcome } from './channels';
 
+interface Props {
+  result: CheckInResult;
+  onClose: () => void;
+}
+
 /** Says truthfully how far a check-in got, and offers whatever its channel could not carry. */
-export function ShareResultSheet({ result, onClose }: { result: CheckInResult; onClose: () => void }): ReactElement {
-  const { outcome, message, imageAttached, logged } = result;
+export function ShareResultSheet({ result: first, onClose }: Props): ReactElement {
+  const [result, setResult] = useState(first);
+  const [resending, setResending] = useState(false);
+  const { outcome, message, imageAttached, logged, sendWithoutPicture } = result;
   const { image } = message;
   const [copied, setCopied] = useState(result.copied);
   const [error, setError] = useState<unknown>(null);
   const title = outcome === 'cancelled' ? 'Not sent' : describeOutcome(outcome, message.channel);
+
+  function resend(send: () => Promise<CheckInResult>): void {
+    setResending(true);
+    setError(null);
+    void send()
+      .then(setResult, setError)
+      .finally(() => setResending(false));
+  }
 
   return (
     <Sheet visible title={title} onClose={onClose}>
@@ -28,6 +43,20 @@ export function ShareResultSheet({ result, onClose }: { result: CheckInResult; o
             icon="content-copy"
             variant="outlined"
             onPress={() => void Clipboard.setStringAsync(message.text).then(setCopied, setError)}
+          />
+        </>
+      )}
+      {sendWithoutPicture && (
+        <>
+          <AppText variant="small" tone="muted">
+            If no app opened or the message is stuck, send only the words and the map link.
+          </AppText>
+          <Button
+            label="Send without the picture"
+            icon="send"
+            variant="outlined"
+            busy={resending}
+            onPress={() => resend(sendWithoutPicture)}
           />
         </>
       )}

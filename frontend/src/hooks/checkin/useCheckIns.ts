@@ -30,9 +30,13 @@ function useHistoryMutation<Result, Input = void>(
 export function useSendCheckIn(
   mapImage: () => Promise<string | null>,
 ): UseMutationResult<CheckInResult, Error, Omit<CheckInRequest, 'image'>> {
-  return useHistoryMutation(async (userId, request: Omit<CheckInRequest, 'image'>) =>
-    sendCheckIn(userId, { ...request, image: request.position && (await mapImage()) }),
-  );
+  const client = useQueryClient();
+  const refreshHistory = (): void => void client.invalidateQueries({ queryKey: HISTORY_KEY });
+  return useHistoryMutation(async (userId, request: Omit<CheckInRequest, 'image'>): Promise<CheckInResult> => {
+    const result = await sendCheckIn(userId, { ...request, image: request.position && (await mapImage()) });
+    const again = result.sendWithoutPicture;
+    return { ...result, sendWithoutPicture: again && (() => again().finally(refreshHistory)) };
+  });
 }
 
 export function useClearCheckIns(): UseMutationResult<void, Error, void> {

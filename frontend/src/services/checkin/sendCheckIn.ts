@@ -23,6 +23,8 @@ export interface CheckInResult extends ShareResult {
   message: Outgoing;
   /** False when the history could not be written. */
   logged: boolean;
+  /** Set when the picture may have kept the words from going: some mail apps refuse it, and an MMS needs data. */
+  sendWithoutPicture?: () => Promise<CheckInResult>;
 }
 
 /** Hands a check-in to another app and logs it on this device. The server has no part in it. */
@@ -64,7 +66,9 @@ export async function sendCheckIn(userId: string, request: CheckInRequest): Prom
     const result = await sharing.share(message);
     const logged = await log(result.outcome);
     inBackground(trimHistory(userId));
-    return { ...result, message, logged };
+    const inDoubt = result.imageAttached && result.outcome !== 'sent';
+    const sendWithoutPicture = inDoubt ? () => sendCheckIn(userId, { ...request, image: null }) : undefined;
+    return { ...result, message, logged, sendWithoutPicture };
   } catch (cause) {
     await log('cancelled');
     throw new Error('No app could take this check-in. Try another way to send it.', { cause });

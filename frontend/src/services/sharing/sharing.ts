@@ -5,6 +5,7 @@ import * as MailComposer from 'expo-mail-composer';
 import { shareAsync } from 'expo-sharing';
 import * as SMS from 'expo-sms';
 import { Platform, Share } from 'react-native';
+import { connection } from '../websocket/realtime';
 import { copyForFacebook, facebookShareUrl } from './facebook';
 import { IMAGE_NAME, IMAGE_TYPE, type ShareResult, type Outgoing, type Sharing } from './types';
 
@@ -30,11 +31,13 @@ async function openApp(probe: string, url: string): Promise<ShareResult | null> 
 const COMPOSERS: Record<CheckInChannel, Composer> = {
   sms: async ({ recipients, text, image }) => {
     if (!(await SMS.isAvailableAsync())) return null;
-    const attachments = image
-      ? { uri: isAndroid ? new File(image).contentUri : image, mimeType: IMAGE_TYPE, filename: IMAGE_NAME }
-      : undefined;
+    // A picture makes it an MMS, which waits for data where plain text would go.
+    const attachments =
+      image && connection.getState() !== 'offline'
+        ? { uri: isAndroid ? new File(image).contentUri : image, mimeType: IMAGE_TYPE, filename: IMAGE_NAME }
+        : undefined;
     const { result } = await SMS.sendSMSAsync(recipients, text, attachments && { attachments });
-    return { outcome: outcomeOf(result), imageAttached: image !== null };
+    return { outcome: outcomeOf(result), imageAttached: attachments !== undefined };
   },
   email: async ({ recipients, subject, text, image }) => {
     if (!(await MailComposer.isAvailableAsync())) return null;
