@@ -114,7 +114,10 @@ test('the association files name the operator’s apps, and exist only once thos
   const served = await files(server.url);
   for (const { headers } of served) expect(headers.get('content-type')).toContain('application/json');
   expect(await Promise.all(served.map((file) => file.json()))).toMatchObject([
-    { webcredentials: { apps: ['ABCDE12345.org.campussafety.app'] } },
+    {
+      applinks: { details: [{ appIDs: ['ABCDE12345.org.campussafety.app'], components: [{ '/': '*' }] }] },
+      webcredentials: { apps: ['ABCDE12345.org.campussafety.app'] },
+    },
     [
       {
         relation: expect.arrayContaining(['delegate_permission/common.get_login_creds']),

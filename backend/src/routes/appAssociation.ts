@@ -1,12 +1,14 @@
 import type { FastifyInstance } from 'fastify';
 import type { Settings } from '../config/settings';
 
-/** The files by which iOS and Android let the operator's own app use this site's passkeys. */
+/** The files by which iOS and Android let the operator's own app open this site's links and use its passkeys. */
 export function registerAppAssociation(app: FastifyInstance, settings: Settings): void {
   const { APPLE_TEAM_ID, APPLE_BUNDLE_ID, ANDROID_PACKAGE, ANDROID_CERT_FINGERPRINTS } = settings;
   if (APPLE_TEAM_ID) {
+    const apps = [`${APPLE_TEAM_ID}.${APPLE_BUNDLE_ID}`];
     app.get('/.well-known/apple-app-site-association', () => ({
-      webcredentials: { apps: [`${APPLE_TEAM_ID}.${APPLE_BUNDLE_ID}`] },
+      applinks: { details: [{ appIDs: apps, components: [{ '/': '*' }] }] },
+      webcredentials: { apps },
     }));
   }
   if (ANDROID_CERT_FINGERPRINTS.length > 0) {
