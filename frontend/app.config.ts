@@ -34,6 +34,8 @@ const config: ExpoConfig = {
     // Unsent reports and check-in history must not be copied to a cloud backup.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND },
+    // Without one of these Android may deliver "Are you safe?" minutes late. The first is for Android 12.
+    permissions: ['SCHEDULE_EXACT_ALARM', 'USE_EXACT_ALARM'].map((name) => `android.permission.${name}`),
     blockedPermissions: ['RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map(
       (name) => `android.permission.${name}`,
     ),
@@ -50,6 +52,8 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './public/icon-192.png' },
   plugins: [
+    // iOS 27 stops an app at launch if it has no scene manifest.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: './assets/adaptive-icon.png', imageWidth: 240, backgroundColor: BRAND }],
     [
       'expo-camera',
@@ -67,7 +71,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: 'Your location tells security where a report comes from.',
         locationAlwaysAndWhenInUsePermission: whileEscorted,
         locationAlwaysPermission: whileEscorted,
-        motionUsagePermission: false,
+        // The library links CoreMotion regardless, and the App Store refuses such a build with no string.
+        motionUsagePermission: 'Campus Safety does not read your motion activity. Its location library can ask for it.',
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
@@ -75,7 +80,14 @@ const config: ExpoConfig = {
     ],
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND }],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/notification-icon.png',
+        color: BRAND,
+        sounds: ['./assets/are_you_safe.wav', './assets/escort_alarm.wav'],
+      },
+    ],
     ['react-native-maps', { androidGoogleMapsApiKey: androidMapsKey }],
     './plugins/withSocialAppQueries',
     'expo-background-task',

@@ -11,6 +11,9 @@ import { keyValue } from '@/services/storage/keyValue';
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
   AndroidNotificationPriority: { MAX: 'max' },
+  AndroidAudioUsage: {},
+  AndroidAudioContentType: {},
+  setNotificationChannelAsync: async () => {},
   scheduleNotificationAsync: jest.fn(),
 }));
 

@@ -7,9 +7,11 @@ import { TopLayer } from '@/components/escort/TopLayer';
 import { AccountContext } from '@/hooks/account/useAccount';
 import { OrgContext } from '@/hooks/organizations/useOrgs';
 import { BatteryWarning } from '@/screens/escort/BatteryWarning';
+import { WalkPill } from '@/screens/escort/WalkPill';
+import { WalkProblem } from '@/screens/escort/WalkProblem';
 import { api } from '@/services/api/api';
 import { inForeground } from '@/services/device/foreground';
-import { closeEscortClient } from '@/services/escort/deviceEscortClient';
+import { closeEscortClient, escortClientOf } from '@/services/escort/deviceEscortClient';
 import { currentSession } from '@/services/session/credentials';
 import { keyValue } from '@/services/storage/keyValue';
 import { eraseAccountRecords } from '@/services/storage/records';
@@ -39,7 +41,13 @@ jest.mock('expo-battery', () => ({
 }));
 jest.mock('expo-location', () => {
   const answer = (kind) =>
-    jest.fn(async () => ({ granted: mockPhone[kind], status: mockPhone[kind] ? 'granted' : 'denied' }));
+    jest.fn(async () => ({
+      granted: mockPhone[kind],
+      status: mockPhone[kind] ? 'granted' : 'denied',
+      ...(require('react-native').Platform.OS === 'ios'
+        ? { ios: { accuracy: mockPhone.coarse ? 'reduced' : 'full' } }
+        : { android: { accuracy: mockPhone.coarse ? 'coarse' : 'fine' } }),
+    }));
   return {
     ...jest.requireActual('expo-location'),
     getForegroundPermissionsAsync: answer('foreground'),
@@ -47,9 +55,10 @@ jest.mock('expo-location', () => {
     getBackgroundPermissionsAsync: answer('background'),
     requestBackgroundPermissionsAsync: answer('background'),
     hasServicesEnabledAsync: async () => mockPhone.switchedOn,
-    hasStartedLocationUpdatesAsync: async () => false,
+    hasStartedLocationUpdatesAsync: async () => Boolean(mockPhone?.registered),
+    stopLocationUpdatesAsync: async () => void (mockPhone.registered = false),
     // Like the library, this would start with foreground permission alone.
-    startLocationUpdatesAsync: jest.fn(async () => {}),
+    startLocationUpdatesAsync: jest.fn(async () => void (mockPhone.registered = true)),
   };
 });
 
@@ -62,23 +71,25 @@ const escort = {
   ...{ status: 'active', lastPoint: null, signalLost: false, alarm: null },
 };
 
+const inApp = (children) => (
+  <QueryClientProvider client={new QueryClient({ defaultOptions: { mutations: { gcTime: Infinity } } })}>
+    <AccountContext value={account}>
+      <OrgContext value={org}>{children}</OrgContext>
+    </AccountContext>
+  </QueryClientProvider>
+);
+
 async function openWarning(phone = {}) {
   mockPhone = { level: 0.62, foreground: true, background: true, switchedOn: true, ...phone };
-  render(
-    <QueryClientProvider client={new QueryClient({ defaultOptions: { mutations: { gcTime: Infinity } } })}>
-      <AccountContext value={account}>
-        <OrgContext value={org}>
-          <BatteryWarning destination={{ lat: 1, lon: 2 }} minutes={20} onBack={() => {}} />
-        </OrgContext>
-      </AccountContext>
-    </QueryClientProvider>,
-  );
+  render(inApp(<BatteryWarning destination={{ lat: 1, lon: 2 }} minutes={20} onBack={() => {}} />));
   await find(/% now\.|level is unknown/);
 }
 const patient = { timeout: 30_000 };
 const find = (text) => screen.findByText(text, {}, patient);
 const press = (label) => act(async () => fireEvent.press(screen.getByText(label)));
-const started = () => waitFor(() => expect(Location.startLocationUpdatesAsync).toHaveBeenCalled(), patient);
+const client = () => escortClientOf(account.user.id);
+const started = () =>
+  waitFor(() => expect([client().walk.getState()?.escort.id, mockPhone.registered]).toEqual(['walk', true]), patient);
 
 beforeEach(async () => {
   jest.clearAllMocks();
@@ -138,7 +149,53 @@ test('nothing is tracked when the server does not confirm the start', async () =
   await openWarning();
   await press('Start escort');
   await find('The escort has not started. The server could not be reached.');
-  expect(Location.startLocationUpdatesAsync).not.toHaveBeenCalled();
+  expect(mockPhone.registered).toBe(false);
+  expect(api.mock.calls.map(([name]) => name)).toEqual(['startEscort']);
+});
+
+test('approximate location is said before the start, with a link to Settings, and does not block it', async () => {
+  await openWarning({ coarse: true });
+  await find(Platform.OS === 'ios' ? /^Location is approximate.*“Precise Location”/ : /“Use precise location”/);
+  await press('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  await press('Start escort anyway');
+  await started();
+});
+
+test('approximate location chosen at the prompt is said before anything starts', async () => {
+  await openWarning({ foreground: false });
+  Object.assign(mockPhone, { foreground: true, coarse: true });
+  await press('Start escort');
+  await find(/^The escort has not started\. Location is approximate/);
+  expect(api).not.toHaveBeenCalled();
+  await press('Start escort anyway');
+  await started();
+});
+
+test('the pill shows only while fixes arrive', async () => {
+  await openWarning();
+  await press('Start escort');
+  await started();
+  const walk = client().walk.getState();
+  const show = () =>
+    render(
+      inApp(
+        <>
+          <WalkPill walk={walk} />
+          <WalkProblem walk={walk} now={Date.now()} />
+        </>,
+      ),
+    );
+  show();
+  await find('Waiting for your first position.');
+  expect(screen.queryByText(/Background location on/)).toBeNull();
+
+  await act(() => client().takeFixes([{ lat: 1, lon: 2, accuracyM: 8, at: Date.now() }]));
+  await find(/Background location on/);
+
+  act(() => client().tracking.setState({ lastFixAt: Date.now() - 180_000 }));
+  expect(screen.getByText(/This phone has found no position for/)).toBeTruthy();
+  expect(screen.queryByText(/Background location on/)).toBeNull();
 });
 
 test('a battery that may not last offers a call and Check-In, and does not block the start', async () => {

@@ -1,15 +1,23 @@
 import { execSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
 import { beforeAll, expect, it } from 'vitest';
+import { CHANNELS } from '@/services/notifications/channels';
 
-let android, ios;
+let android, ios, plugins;
 
 beforeAll(() => {
-  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+  const env = {
+    ...process.env,
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_PUBLIC_SERVER_URL: 'https://safety.example.edu',
+  };
   const config = execSync('npx expo config --type introspect --json', { cwd: 'frontend', env, encoding: 'utf8' });
   ({ android, ios } = JSON.parse(config)._internal.modResults);
+  ({ plugins } = JSON.parse(config));
 });
 
-it('asks Android for the camera and background location, and strikes out the microphone and storage', () => {
+it('asks Android for the camera, background location and exact alarms, and strikes out the microphone and storage', () => {
   const named = (removed) =>
     android.manifest.manifest['uses-permission']
       .filter(({ $ }) => ($['tools:node'] === 'remove') === removed)
@@ -24,6 +32,8 @@ it('asks Android for the camera and background location, and strikes out the mic
     'FOREGROUND_SERVICE_LOCATION',
     'INTERNET',
     'MODIFY_AUDIO_SETTINGS',
+    'SCHEDULE_EXACT_ALARM',
+    'USE_EXACT_ALARM',
     'VIBRATE',
   ]);
   expect(named(true)).toEqual([
@@ -34,7 +44,7 @@ it('asks Android for the camera and background location, and strikes out the mic
   ]);
 });
 
-it('asks iOS for the camera, photos and location alone, and warns of the battery', () => {
+it('gives iOS reasons for the camera, photos, location and the linked motion library, and warns of the battery', () => {
   expect(
     Object.keys(ios.infoPlist)
       .filter((key) => key.endsWith('UsageDescription'))
@@ -44,6 +54,7 @@ it('asks iOS for the camera, photos and location alone, and warns of the battery
     'NSLocationAlwaysAndWhenInUseUsageDescription',
     'NSLocationAlwaysUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ]);
   expect(ios.infoPlist.NSLocationAlwaysAndWhenInUseUsageDescription).toContain('battery');
@@ -54,4 +65,33 @@ it('asks iOS for the camera, photos and location alone, and warns of the battery
 it('lets a check-in see whether X and Facebook are installed', () => {
   expect(ios.infoPlist.LSApplicationQueriesSchemes).toEqual(expect.arrayContaining(['twitter', 'fb']));
   expect(JSON.stringify(android.manifest.manifest.queries)).toMatch(/"twitter".*"fb"/);
+});
+
+it('declares the scene that iOS 27 requires', () => {
+  const { UIWindowSceneSessionRoleApplication } = ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations;
+  expect(UIWindowSceneSessionRoleApplication).toMatchObject([
+    { UISceneDelegateClassName: expect.stringContaining('ExpoAppSceneDelegate') },
+  ]);
+});
+
+it('claims the server’s links and passkeys', () => {
+  expect(ios.entitlements['com.apple.developer.associated-domains']).toEqual([
+    'applinks:safety.example.edu',
+    'webcredentials:safety.example.edu',
+  ]);
+  const filters = android.manifest.manifest.application[0].activity[0]['intent-filter'];
+  expect(filters.filter(({ $ }) => $?.['android:autoVerify'] === 'true')).toMatchObject([
+    { data: [{ $: { 'android:scheme': 'https', 'android:host': 'safety.example.edu' } }] },
+  ]);
+});
+
+it('lets urgent notices through a Focus, and bundles each alarm sound under a name that Android accepts', () => {
+  expect(ios.entitlements['com.apple.developer.usernotifications.time-sensitive']).toBe(true);
+  const [, { sounds }] = plugins.find(([name]) => name === 'expo-notifications');
+  const used = Object.values(CHANNELS).flatMap(({ alarmSound }) => (alarmSound ? `./assets/${alarmSound}` : []));
+  expect(sounds.toSorted()).toEqual(used.sort());
+  for (const sound of sounds) {
+    expect(sound).toMatch(/\/[a-z_]+\.wav$/);
+    expect(existsSync(`frontend/${sound}`)).toBe(true);
+  }
 });

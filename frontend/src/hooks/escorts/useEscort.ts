@@ -1,4 +1,4 @@
-import type { Escort, newEscort } from '@campus/domain/schemas/escort';
+import type { Escort } from '@campus/domain/schemas/escort';
 import {
   useMutation,
   useQuery,
@@ -6,12 +6,13 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type * as z from 'zod';
 import { useStore } from 'zustand';
 import { api } from '@/services/api/api';
 import { escortClientOf } from '@/services/escort/deviceEscortClient';
 import type { EscortClient } from '@/services/escort/escortClient';
-import { trackingAccess, type TrackingAccess } from '@/services/escort/trackingAccess';
+import type { EscortPlan, StartResult } from '@/services/escort/escortStart';
+import type { TrackingState } from '@/services/escort/trackerSwitch';
+import { isLocationApproximate, trackingAccess, type TrackingAccess } from '@/services/escort/trackingAccess';
 import type { Walk } from '@/services/escort/walk';
 import { notifier } from '@/services/notifications/notifier';
 import { useAccount } from '../account/useAccount';
@@ -21,6 +22,7 @@ import { useServerEvent } from '../server/useServerEvent';
 
 const RUNNING_KEY = ['escort', 'running'];
 const ACCESS_KEY = ['escort', 'access'];
+const APPROXIMATE_KEY = ['escort', 'approximate'];
 
 export function useEscortClient(): EscortClient {
   return escortClientOf(useAccount().user.id);
@@ -36,9 +38,13 @@ export function useWalk(): Walk | null | undefined {
   return useStore(useEscortClient().walk);
 }
 
-/** Whether the system is giving us positions. Undefined until it has been asked. */
+export function useTracking(): TrackingState {
+  return useStore(useEscortClient().tracking);
+}
+
+/** Whether the system still has us registered for positions. Undefined until it has been asked. */
 export function useTrackingOn(): boolean | undefined {
-  return useStore(useEscortClient().trackingOn);
+  return useTracking().registered;
 }
 
 export function useEscort(id: string): UseQueryResult<Escort> {
@@ -57,29 +63,38 @@ export function useTrackingAccess(): TrackingAccess | undefined {
   return useQuery({ ...DEVICE_QUERY, queryKey: ACCESS_KEY, queryFn: trackingAccess }).data;
 }
 
+/** Likewise. */
+export function useLocationApproximate(): boolean {
+  return useQuery({ ...DEVICE_QUERY, queryKey: APPROXIMATE_KEY, queryFn: isLocationApproximate }).data ?? false;
+}
+
 export function useNotificationsAllowed(): boolean | undefined {
   return useQuery({ ...DEVICE_QUERY, queryKey: ['escort', 'notifications'], queryFn: notifier.isAllowed }).data;
 }
 
 function useAskingMutation<Input>(
-  mutationFn: (input: Input) => Promise<TrackingAccess>,
-): UseMutationResult<TrackingAccess, Error, Input> {
+  mutationFn: (input: Input) => Promise<StartResult>,
+): UseMutationResult<StartResult, Error, Input> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
-    onSuccess: (access) => void queryClient.setQueryData(ACCESS_KEY, access),
+    onSuccess: (result) => {
+      queryClient.setQueryData(ACCESS_KEY, result === 'approximate' ? 'granted' : result);
+      if (result === 'approximate') queryClient.setQueryData(APPROXIMATE_KEY, true);
+    },
     // The escort may be running all the same: begun elsewhere, or with its reply lost.
     onError: () => void queryClient.invalidateQueries({ queryKey: RUNNING_KEY }),
   });
 }
 
-export function useStartEscort(): UseMutationResult<TrackingAccess, Error, z.input<typeof newEscort>> {
+/** `knowsApproximate` is whether the screen already says that location is approximate. */
+export function useStartEscort(knowsApproximate: boolean): UseMutationResult<StartResult, Error, EscortPlan> {
   const { id } = useOrg();
   const { start } = useEscortClient();
-  return useAskingMutation((plan) => start(id, plan));
+  return useAskingMutation((plan) => start(id, plan, { knowsApproximate }));
 }
 
-export function useTrackFromHere(): UseMutationResult<TrackingAccess, Error, void> {
+export function useTrackFromHere(): UseMutationResult<StartResult, Error, void> {
   return useAskingMutation<void>(useEscortClient().trackFromHere);
 }
 

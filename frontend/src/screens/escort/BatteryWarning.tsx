@@ -11,10 +11,16 @@ import { Card } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
 import { AccessProblem } from '@/components/escort/AccessProblem';
+import { ApproximateLocation } from '@/components/escort/ApproximateLocation';
 import { ForecastCard } from '@/components/escort/ForecastCard';
 import { PowerNotes } from '@/components/escort/PowerNotes';
 import { useDrainRate, usePowerStatus } from '@/hooks/device/useBattery';
-import { useNotificationsAllowed, useStartEscort, useTrackingAccess } from '@/hooks/escorts/useEscort';
+import {
+  useLocationApproximate,
+  useNotificationsAllowed,
+  useStartEscort,
+  useTrackingAccess,
+} from '@/hooks/escorts/useEscort';
 import { useOrg } from '@/hooks/organizations/useOrgs';
 import { openAppSettings } from '@/services/device/systemLinks';
 import { tracker } from '@/services/escort/tracker';
@@ -34,7 +40,8 @@ export function BatteryWarning({ destination, minutes, onBack }: Props): ReactEl
   const rate = useDrainRate();
   const access = useTrackingAccess();
   const notificationsAllowed = useNotificationsAllowed();
-  const start = useStartEscort();
+  const approximate = useLocationApproximate();
+  const start = useStartEscort(approximate);
   const scroll = useRef<ScrollView>(null);
   const [clientId] = useState(newClientId);
 
@@ -52,7 +59,13 @@ export function BatteryWarning({ destination, minutes, onBack }: Props): ReactEl
           <AppText variant="small" tone="muted" centered>
             Security sees where you are until the escort ends.
           </AppText>
-          <Button size="large" label="Start escort" icon="directions-walk" busy={start.isPending} onPress={begin} />
+          <Button
+            size="large"
+            label={approximate ? 'Start escort anyway' : 'Start escort'}
+            icon="directions-walk"
+            busy={start.isPending}
+            onPress={begin}
+          />
         </>
       }
     >
@@ -60,6 +73,9 @@ export function BatteryWarning({ destination, minutes, onBack }: Props): ReactEl
         <AccessProblem access={access} lead="The escort has not started." />
       )}
       <ErrorCallout error={start.error && new Error(`The escort has not started. ${start.error.message}`)} />
+      {approximate && (
+        <ApproximateLocation lead={start.data === 'approximate' ? 'The escort has not started.' : undefined} />
+      )}
       <AppText variant="heading">Continuous background location can sharply reduce battery life.</AppText>
       {!tracker.worksInBackground && (
         <Callout

@@ -1,11 +1,12 @@
 import { batteryBand, LOW_BATTERY_BELOW_PCT } from '@campus/domain/rules/battery';
-import { SLOW_INTERVAL_MS } from '@campus/domain/rules/pointCadence';
 import { isApproximate } from '@campus/domain/rules/geo';
 import type { ReactElement } from 'react';
 import { Callout } from '@/components/common/Callout';
 import { AccessProblem } from '@/components/escort/AccessProblem';
+import { ApproximateLocation } from '@/components/escort/ApproximateLocation';
 import { usePowerStatus } from '@/hooks/device/useBattery';
-import { useTrackFromHere, useTrackingAccess, useTrackingOn } from '@/hooks/escorts/useEscort';
+import { useLocationApproximate, useTrackFromHere, useTracking, useTrackingAccess } from '@/hooks/escorts/useEscort';
+import { isDelivering } from '@/services/escort/trackerSwitch';
 import { isAlarmed, isTrackedHere, type Walk } from '@/services/escort/walk';
 import { formatSpan } from '@/utils/format';
 
@@ -14,7 +15,8 @@ const NOT_SHARED = 'Your position is not being shared.';
 /** The one thing that most limits what security can see, if there is any. */
 export function WalkProblem({ walk, now }: { walk: Walk; now: number }): ReactElement | null {
   const access = useTrackingAccess();
-  const on = useTrackingOn();
+  const approximate = useLocationApproximate();
+  const tracking = useTracking();
   const battery = batteryBand(usePowerStatus()?.pct);
   const track = useTrackFromHere();
   const { cadence, escort } = walk;
@@ -30,7 +32,7 @@ export function WalkProblem({ walk, now }: { walk: Walk; now: number }): ReactEl
       />
     );
   if (access && access !== 'granted') return <AccessProblem access={access} lead={NOT_SHARED} />;
-  if (on === false)
+  if (tracking.registered === false)
     return (
       <Callout
         tone="danger"
@@ -47,9 +49,14 @@ export function WalkProblem({ walk, now }: { walk: Walk; now: number }): ReactEl
         text="Your position is not reaching security. It is saved, and goes when the signal is back."
       />
     );
-  if (!cadence.last && !escort.lastPoint) return <Callout {...caution} text="Waiting for your first position." />;
-  if (cadence.last && now - cadence.last.at > 2 * SLOW_INTERVAL_MS)
-    return <Callout {...caution} text={`This phone has found no position for ${formatSpan(now - cadence.last.at)}.`} />;
+  if (approximate) return <ApproximateLocation />;
+  if (!isDelivering(tracking, now)) {
+    const text =
+      tracking.lastFixAt === undefined
+        ? `Waiting for your ${cadence.last || escort.lastPoint ? 'next' : 'first'} position.`
+        : `This phone has found no position for ${formatSpan(now - tracking.lastFixAt)}.`;
+    return <Callout {...caution} text={text} />;
+  }
   if (battery === 'critical')
     return (
       <Callout tone="danger" icon="battery-alert" text="Your phone may die soon. Security sees your battery level." />

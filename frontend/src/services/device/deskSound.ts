@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { inBackground } from '@/utils/inBackground';
 import chime from '../../../assets/chime.wav';
 import siren from '../../../assets/siren.wav';
+import { inForeground } from './foreground';
 import type { DeskSound } from './types';
 
 const CHIME_MS = 1500;
@@ -13,8 +14,18 @@ function play(source: number, loop: boolean): () => void {
   inBackground(setAudioModeAsync({ playsInSilentMode: true }));
   const player = createAudioPlayer(source);
   player.loop = loop;
-  player.play();
+  const start = (): void => {
+    try {
+      player.play();
+    } catch (error) {
+      // iOS can refuse an app in the background, where the notification has its own sound.
+      console.warn(error);
+    }
+  };
+  start();
+  const stopWaiting = inForeground.subscribe((visible) => visible && loop && start());
   return () => {
+    stopWaiting();
     player.pause();
     player.release();
   };

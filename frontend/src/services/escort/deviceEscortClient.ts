@@ -10,9 +10,11 @@ import { createEscortClient, type EscortClient } from './escortClient';
 import { escortNotices } from './notices';
 import { tracker } from './tracker';
 import { stopTracker } from './trackerSwitch';
-import { askForTracking } from './trackingAccess';
+import { askForTracking, isLocationApproximate } from './trackingAccess';
 
 let open: { userId: string; client: EscortClient } | undefined;
+
+inForeground.subscribe((visible) => visible && open && inBackground(open.client.restartTracking()));
 
 /** The one client that the screens and the background task share. */
 export function escortClientOf(userId: string): EscortClient {
@@ -26,6 +28,7 @@ export function escortClientOf(userId: string): EscortClient {
     exclusive,
     tracker,
     askForTracking,
+    isLocationApproximate,
     inForeground: inForeground.getState,
     battery: {
       read: readBattery,

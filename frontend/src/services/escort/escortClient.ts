@@ -1,21 +1,24 @@
 import type { Escort } from '@campus/domain/schemas/escort';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Fix } from '../location/position';
+import { createEscortStart, type EscortStart } from './escortStart';
 import { createFixRecorder } from './fixRecorder';
 import { createPointDelivery } from './pointDelivery';
 import { createPresses } from './presses';
+import { createResume, type Resume } from './resume';
 import { createServerReplies } from './serverReplies';
-import { createStartAndResume, type StartAndResume } from './startAndResume';
-import { createTrackerSwitch } from './trackerSwitch';
+import { createTrackerSwitch, type TrackingState } from './trackerSwitch';
 import type { EscortSetup } from './types';
 import { isTrackedHere, type Walk } from './walk';
 import { createWalkStorage } from './walkStorage';
 
-export interface EscortClient extends StartAndResume {
+export interface EscortClient extends Resume {
+  start: EscortStart['start'];
   /** Null when no escort runs. Undefined until read from disk. */
   walk: StoreApi<Walk | null | undefined>;
-  /** Whether the system is giving us positions, by its own account. */
-  trackingOn: StoreApi<boolean | undefined>;
+  tracking: StoreApi<TrackingState>;
+  /** For each return to the foreground. It needs no signal. */
+  restartTracking: () => Promise<void>;
   /** Stores the press, and sends it with a fresh point. It discards a waiting "I'm safe". */
   pressHelp: () => Promise<void>;
   pressSafe: () => Promise<void>;
@@ -36,16 +39,21 @@ export function createEscortClient(setup: EscortSetup): EscortClient {
   const deliverPoints = createPointDelivery(setup, walks, replies);
   const presses = createPresses(setup, walks, replies, deliverPoints);
   const recorder = createFixRecorder(setup, walks, deliverPoints);
+  const { start, findRunning, takeFixes: settleStart } = createEscortStart(setup, tracking, replies, recorder);
 
   return {
-    ...createStartAndResume(setup, { walks, tracking, replies, presses, deliverPoints }),
+    ...createResume(setup, { walks, tracking, replies, presses, deliverPoints, findRunning }),
+    start,
     walk: walks.current,
-    trackingOn: tracking.isOn,
+    tracking: tracking.state,
+    restartTracking: tracking.restart,
     retryPresses: presses.retry,
     justEnded: replies.justEnded,
 
     pressHelp: async () => {
       await presses.store((at) => ({ helpAt: at, safeAt: null }));
+      // At once, and not when the server confirms: the prompt is loud, and the walker may be hiding.
+      setup.notices.cancelOverduePrompt();
       await Promise.all([presses.deliver(), recorder.recordAtOnce()]);
     },
 
@@ -57,8 +65,9 @@ export function createEscortClient(setup: EscortSetup): EscortClient {
     cancel: async (id) => replies.apply(await setup.api('cancelEscort', { params: { id }, asUser: setup.userId })),
 
     takeFixes: async (fixes) => {
-      await Promise.all([presses.retry(), recorder.record(fixes)]);
-      if (!isTrackedHere(walks.current.getState())) await tracking.sync();
+      if (fixes.length > 0) tracking.noteFix();
+      await Promise.all([settleStart(fixes), presses.retry(), recorder.record(fixes)]);
+      if (!isTrackedHere(walks.current.getState()) || !tracking.state.getState().registered) await tracking.sync();
     },
   };
 }

@@ -12,7 +12,7 @@ import type { WalkStorage } from './walkStorage';
 /** A point must have a radius. A wide one tells staff not to rely on it. */
 const UNKNOWN_ACCURACY_M = 1000;
 
-interface FixRecorder {
+export interface FixRecorder {
   /** Thins the fixes to points, stores those, and only then sends them. It uses no timer: Android freezes them. */
   record: (fixes: Fix[]) => Promise<void>;
   /** Makes a point of the newest fix, or else of the next one, whatever the cadence says. */
@@ -47,7 +47,7 @@ export function createFixRecorder(setup: EscortSetup, walks: WalkStorage, delive
       if (points.length > 0) await pointQueue(setup, escortId).add(points).catch(console.warn);
 
       const fellLow = !walk.toldLow && isBatteryLow(battery.pct);
-      if (fellLow) setup.notices.tellBatteryLow();
+      if (fellLow) setup.notices.tellBatteryLow(walk);
       // Android delivers the scheduled prompt late unless the app may set exact alarms.
       const fellDue = !walk.toldOverdue && isOverdue(walk, battery.at);
       if (fellDue) setup.notices.showOverduePrompt();

@@ -26,7 +26,8 @@ export const tracker: Tracker = {
       activityType: Location.ActivityType.Fitness,
       showsBackgroundLocationIndicator: true,
       foregroundService: {
-        notificationTitle: 'Escort running',
+        // It shows before the server confirms the escort, so it must not say that one is running.
+        notificationTitle: 'Location on for your escort',
         notificationBody: 'Background location is on and uses battery. It stops when your escort ends.',
         notificationColor: light.brand.solid,
         killServiceOnDestroy: false,

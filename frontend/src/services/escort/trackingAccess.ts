@@ -21,3 +21,10 @@ export async function trackingAccess(): Promise<TrackingAccess> {
 export async function askForTracking(): Promise<TrackingAccess> {
   return withBackground(await askForLocation(), Location.requestBackgroundPermissionsAsync);
 }
+
+/** Whether the phone allows only approximate location, which gives a fix every 10 minutes or so. A browser does not say. */
+export async function isLocationApproximate(): Promise<boolean> {
+  if (!tracker.worksInBackground) return false;
+  const { granted, android, ios } = await Location.getForegroundPermissionsAsync();
+  return granted && (android?.accuracy === 'coarse' || ios?.accuracy === 'reduced');
+}

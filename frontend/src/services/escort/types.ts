@@ -12,9 +12,10 @@ export interface Tracker {
   worksInBackground: boolean;
   /** Set once, as the app loads. The list is empty when the system reports an error in place of a position. */
   onFixes: (handle: (fixes: Fix[]) => Promise<void>) => void;
-  /** Only while the app is on screen. */
+  /** Only while the app is on screen. One that works in the background is also started while it is on. */
   start: () => Promise<void>;
   stop: () => Promise<void>;
+  /** Whether it is registered, which does not mean that fixes come. */
   isOn: () => Promise<boolean>;
 }
 
@@ -24,10 +25,14 @@ export interface EscortNotices {
   scheduleOverduePrompt: (afterMs: number) => void;
   showOverduePrompt: () => void;
   cancelOverduePrompt: () => void;
-  tellBatteryLow: () => void;
+  tellBatteryLow: (walk: Walk) => void;
   tellAcknowledged: () => void;
   /** For an end that the walker did not ask for on this device. */
   tellEnded: (walk: Walk) => void;
+  /** For a start that failed after the walker left the app. */
+  tellNotStarted: () => void;
+  /** Takes back either of those two. */
+  clearEndNotice: () => void;
   clearWalkNotices: () => void;
 }
 
@@ -39,8 +44,9 @@ export interface EscortSetup {
   api: Api;
   store: KeyValueStore;
   exclusive: Exclusive;
-  tracker: Pick<Tracker, 'start' | 'stop' | 'isOn'>;
+  tracker: Omit<Tracker, 'onFixes'>;
   askForTracking: () => Promise<TrackingAccess>;
+  isLocationApproximate: () => Promise<boolean>;
   inForeground: () => boolean;
   battery: {
     read: () => Promise<BatteryReading>;

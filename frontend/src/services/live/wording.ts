@@ -25,7 +25,7 @@ export function alarmNotice({ id }: Escort): Notice {
     title: 'Escort alarm',
     body: 'A walker needs security now.',
     trayOnly: true,
-    channel: 'emergency',
+    channel: 'desk-alarm',
     link: `/console/escorts/${id}`,
   };
 }

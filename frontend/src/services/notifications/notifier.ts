@@ -1,26 +1,43 @@
 import { SECOND } from '@campus/domain/rules/time';
 import * as Notifications from 'expo-notifications';
-import { AndroidImportance, SchedulableTriggerInputTypes } from 'expo-notifications';
+import {
+  AndroidAudioContentType,
+  AndroidAudioUsage,
+  AndroidImportance,
+  SchedulableTriggerInputTypes,
+} from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { Channel, Notifier } from './types';
-
-const CHANNELS: Record<Channel, { name: string; importance: AndroidImportance; urgent: boolean; silent?: true }> = {
-  emergency: { name: 'Emergencies', importance: AndroidImportance.MAX, urgent: true },
-  escort: { name: 'Your escort', importance: AndroidImportance.MAX, urgent: true },
-  alerts: { name: 'Campus alerts', importance: AndroidImportance.DEFAULT, urgent: false },
-  // A reply may come while the reporter is hiding.
-  updates: { name: 'Report updates', importance: AndroidImportance.HIGH, urgent: false, silent: true },
-};
+import { CHANNELS } from './channels';
+import type { Notifier } from './types';
 
 async function createChannels(): Promise<void> {
-  for (const [id, { name, importance, silent }] of Object.entries(CHANNELS)) {
+  for (const [id, { name, urgent, silent, alarmSound }] of Object.entries(CHANNELS)) {
     await Notifications.setNotificationChannelAsync(id, {
       name,
-      importance,
+      // What makes no sound must at least come into view.
+      importance: urgent ? AndroidImportance.MAX : silent ? AndroidImportance.HIGH : AndroidImportance.DEFAULT,
       enableVibrate: !silent,
       ...(silent && { sound: null }),
+      ...(alarmSound && {
+        sound: alarmSound,
+        audioAttributes: { usage: AndroidAudioUsage.ALARM, contentType: AndroidAudioContentType.SONIFICATION },
+      }),
     });
   }
+}
+
+let channelsMade: Promise<void> | undefined;
+
+/**
+ * Android puts a notification whose channel is missing on one with an ordinary sound, so showing waits for this.
+ * Cancelling does too, to keep their order.
+ */
+function channelsReady(): Promise<void> {
+  if (Platform.OS !== 'android') return Promise.resolve();
+  return (channelsMade ??= createChannels().catch((error: unknown) => {
+    channelsMade = undefined;
+    console.warn(error);
+  }));
 }
 
 export const notifier: Notifier = {
@@ -35,21 +52,22 @@ export const notifier: Notifier = {
           shouldSetBadge: false,
         }),
     });
-    if (Platform.OS === 'android') await createChannels();
+    await channelsReady();
   },
 
   isAllowed: async () => (await Notifications.getPermissionsAsync()).granted,
   askPermission: async () => (await Notifications.requestPermissionsAsync()).granted,
 
   show: async ({ id, title, body, channel, link }, afterMs) => {
-    const { urgent, silent } = CHANNELS[channel];
+    const { urgent, silent, alarmSound } = CHANNELS[channel];
+    await channelsReady();
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: {
         title,
         body,
         data: { link, urgent },
-        sound: !silent,
+        sound: alarmSound ?? !silent,
         interruptionLevel: urgent ? 'timeSensitive' : 'active',
         ...(urgent && { priority: Notifications.AndroidNotificationPriority.MAX }),
       },
@@ -60,11 +78,13 @@ export const notifier: Notifier = {
   },
 
   cancel: async (id) => {
+    await channelsReady();
     await Notifications.cancelScheduledNotificationAsync(id);
     await Notifications.dismissNotificationAsync(id);
   },
 
   cancelAll: async () => {
+    await channelsReady();
     await Notifications.cancelAllScheduledNotificationsAsync();
     await Notifications.dismissAllNotificationsAsync();
   },

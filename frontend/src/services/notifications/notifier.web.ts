@@ -1,4 +1,5 @@
 import { inBackground } from '@/utils/inBackground';
+import { CHANNELS } from './channels';
 import type { Notice, Notifier } from './types';
 
 // Phone browsers show notifications only through a service worker, and iOS only once the app is installed.
@@ -9,14 +10,15 @@ const isAllowed = (): boolean => supported && Notification.permission === 'grant
 
 async function display({ id, title, body, channel, link }: Notice): Promise<void> {
   if (!isAllowed()) return;
+  const { urgent, silent = false } = CHANNELS[channel];
   const worker = await navigator.serviceWorker.ready;
   await worker.showNotification(title, {
     body,
     tag: id,
     icon: '/icon-192.png',
     data: { link },
-    silent: channel === 'updates',
-    requireInteraction: channel === 'emergency' || channel === 'escort',
+    silent,
+    requireInteraction: urgent,
   });
 }
 

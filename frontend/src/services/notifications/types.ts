@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '@/utils/signal';
 
-export type Channel = 'emergency' | 'escort' | 'alerts' | 'updates';
+export type Channel = 'emergency' | 'desk-alarm' | 'escort' | 'escort-overdue' | 'escort-silent' | 'alerts' | 'updates';
 
 export interface Notice {
   /** A later notice with the same id replaces this one. */

@@ -1,17 +1,31 @@
 import axios from 'axios';
-import { vi } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
+import { installTimers } from './phoneTimers';
+import { audioModule, notificationsModule, presentDue } from './phoneTray';
 
 const METRE = 1 / 111_195;
 const START = { lat: 49.26, lon: -123.25 };
+const COARSE = { everyMs: 600_000, accuracyM: 2000 };
 
 /** What the system keeps when the app's process dies. */
-function newHardware(serverUrl) {
+function newHardware(serverUrl, os) {
   return {
     serverUrl,
+    os,
+    appState: 'active',
     disk: new Map(),
     keychain: new Map(),
     registration: null,
+    /** The task is registered, and the system has no location request for it. */
+    stalled: false,
+    /** False when only approximate location is allowed. */
+    precise: true,
     notifications: [],
+    channels: new Map(),
+    ringerOn: true,
+    /** Each sound and buzz that a notification made. */
+    noises: [],
+    playing: new Set(),
     level: 0.8,
     pluggedIn: false,
     locked: false,
@@ -19,6 +33,8 @@ function newHardware(serverUrl) {
     signal: true,
     /** The last part of the path of a request whose reply is lost. */
     loseReplyTo: null,
+    /** Replies that are slow to come, by the same name. */
+    heldReplies: new Map(),
     requests: [],
     metres: 0,
   };
@@ -26,15 +42,30 @@ function newHardware(serverUrl) {
 
 const AFTER_FIRST_UNLOCK = 1;
 let phone;
-let task;
+const tasks = {};
+let appStateListeners;
 
 /** The native modules, with the refusals that their sources make. */
-function installSystem(appState) {
-  const granted = async () => ({ granted: true, status: 'granted' });
+function installSystem(live) {
+  const accuracies = phone.os === 'ios' ? ['reduced', 'full'] : ['coarse', 'fine'];
+  const granted = async () => ({
+    granted: true,
+    status: 'granted',
+    [phone.os]: { accuracy: accuracies[+phone.precise] },
+  });
+  appStateListeners = [];
   const modules = {
     '@/config/env': { serverUrl: phone.serverUrl },
-    'react-native': { Platform: { OS: 'ios' }, AppState: { currentState: appState, addEventListener() {} } },
-    'expo-task-manager': { defineTask: (_, run) => (task = run) },
+    'react-native': {
+      Platform: { OS: phone.os },
+      AppState: { currentState: phone.appState, addEventListener: (_, listener) => appStateListeners.push(listener) },
+      Vibration: { vibrate() {}, cancel() {} },
+    },
+    '@react-native-community/netinfo': { default: { configure() {}, addEventListener: () => () => {} } },
+    'expo-notifications': notificationsModule(phone),
+    'expo-audio': audioModule(phone),
+    'expo-background-task': { registerTaskAsync: async () => {}, unregisterTaskAsync: async () => {} },
+    'expo-task-manager': { defineTask: (name, run) => (tasks[name] = run) },
     'expo-location': {
       Accuracy: { High: 4 },
       ActivityType: { Fitness: 3 },
@@ -45,8 +76,9 @@ function installSystem(appState) {
       hasServicesEnabledAsync: async () => true,
       hasStartedLocationUpdatesAsync: async () => phone.registration !== null,
       async startLocationUpdatesAsync(_, options) {
-        if (appState !== 'active') throw new Error('A foreground service cannot start from the background.');
+        if (phone.appState !== 'active') throw new Error('A foreground service cannot start from the background.');
         phone.registration = options;
+        phone.stalled = false;
       },
       async stopLocationUpdatesAsync() {
         if (!phone.registration) throw new Error('Task not found.');
@@ -70,6 +102,7 @@ function installSystem(appState) {
     },
     '@react-native-async-storage/async-storage': {
       default: {
+        getAllKeys: async () => [...phone.disk.keys()],
         getItem: async (key) => phone.disk.get(key) ?? null,
         removeItem: async (key) => void phone.disk.delete(key),
         async setItem(key, value) {
@@ -79,36 +112,27 @@ function installSystem(appState) {
       },
     },
     '@/services/media/photoFiles': { photoFiles: () => ({ erase: async () => {} }) },
-    '@/services/live/deviceLive': { goLive: () => () => {} },
     '@/services/sharing/sharing': { sharing: { discardImage: async () => {} } },
-    '@/services/storage/cacheStore': { cacheStore: { clear: async () => {} } },
-    '@/services/notifications/notifier': {
-      notifier: {
-        show: async (notice, afterMs) => void phone.notifications.push({ ...notice, afterMs }),
-        cancel: async (id) => void (phone.notifications = phone.notifications.filter((shown) => shown.id !== id)),
-        cancelAll: async () => void (phone.notifications = []),
-      },
+    '@/services/storage/cacheStore': {
+      cacheStore: { get: async () => null, set: async () => {}, clear: async () => {} },
     },
   };
   for (const [name, exports] of Object.entries(modules)) vi.doMock(name, () => exports);
+  if (live) vi.doUnmock('@/services/live/deviceLive');
+  else vi.doMock('@/services/live/deviceLive', () => ({ goLive: () => () => {} }));
 }
 
-/** Android fires no JavaScript timer in the background. The server shares this process, and keeps its own. */
-function freezeAppTimers() {
-  for (const name of ['setTimeout', 'setInterval'] as const) {
-    const real = globalThis[name];
-    vi.stubGlobal(name, (run, ...rest) =>
-      real(new Error().stack.split('\n')[2].includes('frontend/src') ? () => {} : run, ...rest),
-    );
-  }
-}
-
-/** The app's real entry module, services and API client, on a simulated phone with no screen mounted. */
-export async function createEscortPhone(server, { token, user }) {
-  phone = newHardware(server.url);
+/**
+ * The app's real entry module, services and API client, on a simulated phone with no screen mounted.
+ * With `live`, the socket, the catch-up and the report queue run too.
+ */
+export async function createEscortPhone(server, { token, user }, { os = 'android', live = false } = {}) {
+  phone = newHardware(server.url, os);
   let now = Date.now();
   vi.spyOn(Date, 'now').mockImplementation(() => now);
-  freezeAppTimers();
+  const timers = installTimers(() => phone.appState !== 'active');
+  let stopApp;
+  let fixedAt = now;
   axios.interceptors.request.clear();
   axios.interceptors.response.clear();
   axios.interceptors.request.use((request) => {
@@ -116,17 +140,33 @@ export async function createEscortPhone(server, { token, user }) {
     phone.requests.push({ to: request.url.split('/').at(-1), body: request.data });
     return request;
   });
-  axios.interceptors.response.use((reply) => {
-    if (reply.config.url.split('/').at(-1) === phone.loseReplyTo) throw new Error('The reply was lost.');
+  axios.interceptors.response.use(async (reply) => {
+    const to = reply.config.url.split('/').at(-1);
+    await phone.heldReplies.get(to);
+    if (to === phone.loseReplyTo) throw new Error('The reply was lost.');
     return reply;
   });
 
+  function kill() {
+    stopApp?.();
+    timers.kill();
+  }
+  onTestFinished(kill);
+
+  function setAppState(state) {
+    phone.appState = state;
+    for (const listener of appStateListeners) listener(state);
+    if (state === 'active') timers.thaw();
+  }
+
   /** A fresh process: one that the user opened, or one that the system woke for the task alone. */
   async function launch(appState: 'active' | 'background') {
+    kill();
     vi.resetModules();
-    installSystem(appState);
+    phone.appState = appState;
+    installSystem(live);
     await import('@/services/escort/trackingTask');
-    (await import('@/services/session/lifecycle')).followSessions();
+    stopApp = (await import('@/services/session/lifecycle')).followSessions();
     const { escortClientOf } = await import('@/services/escort/deviceEscortClient');
     phone.escort = () => escortClientOf(user.id);
     phone.app = {
@@ -136,17 +176,20 @@ export async function createEscortPhone(server, { token, user }) {
     if (appState === 'active') await phone.app.restoreSession();
   }
 
-  /** Lets time pass, with a fix every 5 s for as long as the task is registered and the battery lasts. */
+  /** Lets time pass, with a fix every 5 s for as long as the system delivers them and the battery lasts. */
   async function walk(seconds, { metresPerSecond = 1.2, pctPerHour = 0, afterFix = async () => {} } = {}) {
     for (let passed = 0; passed < seconds; passed += 5) {
       now += 5000;
       phone.metres += 5 * metresPerSecond;
       if (phone.level > 0) phone.level = Math.max(0, phone.level - pctPerHour / 100 / 720);
       await server.advance(0);
-      const silent = metresPerSecond === 0 && phone.registration?.distanceInterval !== 0;
+      presentDue(phone);
+      const still = metresPerSecond === 0 && phone.registration?.distanceInterval !== 0;
+      const silent = still || phone.stalled || (!phone.precise && now - fixedAt < COARSE.everyMs);
       if (phone.registration && phone.level !== 0 && !silent) {
-        const coords = { latitude: phone.lat(), longitude: START.lon, accuracy: 8 };
-        await task({ data: { locations: [{ coords, timestamp: now }] }, error: null });
+        fixedAt = now;
+        const coords = { latitude: phone.lat(), longitude: START.lon, accuracy: phone.precise ? 8 : COARSE.accuracyM };
+        await tasks['escort-tracking']({ data: { locations: [{ coords, timestamp: now }] }, error: null });
       }
       await afterFix();
     }
@@ -157,8 +200,16 @@ export async function createEscortPhone(server, { token, user }) {
   return Object.assign(phone, {
     launch,
     walk,
+    pocket: () => setAppState('background'),
+    takeOut: () => setAppState('active'),
+    /** Gives the function that lets the reply through. */
+    holdReplyTo(to) {
+      let release;
+      phone.heldReplies.set(to, new Promise((resolve) => (release = resolve)));
+      return release;
+    },
     lat: () => START.lat + phone.metres * METRE,
-    reportError: () => task({ data: null, error: { code: 0, message: 'Location unknown' } }),
+    reportError: () => tasks['escort-tracking']({ data: null, error: { code: 0, message: 'Location unknown' } }),
     titles: () => phone.notifications.filter(({ afterMs }) => !afterMs).map(({ title }) => title),
   });
 }
