@@ -1,7 +1,12 @@
 import type { Session } from '@campus/domain/schemas/account';
 import { create } from 'zustand';
 import { currentSession } from '@/services/session/credentials';
-import { readPreferences, writePreferences, type Preferences } from '@/services/session/preferences';
+import {
+  DEFAULT_PREFERENCES,
+  readPreferences,
+  writePreferences,
+  type Preferences,
+} from '@/services/session/preferences';
 import { inBackground } from '@/utils/inBackground';
 
 export type Account = Session & { preferences: Preferences };
@@ -15,7 +20,7 @@ export const useSessionStore = create<SessionState>(() => ({ account: undefined 
 
 async function follow(session: Session | null | undefined): Promise<void> {
   if (!session) return useSessionStore.setState({ account: session });
-  const preferences = await readPreferences();
+  const preferences = await readPreferences().catch(() => DEFAULT_PREFERENCES);
   if (currentSession.getState() === session) useSessionStore.setState({ account: { ...session, preferences } });
 }
 
@@ -27,5 +32,5 @@ export function changePreferences(change: Partial<Preferences>): void {
   if (!account) return;
   const preferences = { ...account.preferences, ...change };
   useSessionStore.setState({ account: { ...account, preferences } });
-  inBackground(writePreferences(preferences));
+  inBackground(writePreferences(change));
 }

@@ -11,7 +11,8 @@ import { outboxOf } from '@/services/outbox/deviceOutbox';
 import { queued, queuedReportSchema } from '@/services/outbox/item';
 import { keyValue } from '@/services/storage/keyValue';
 import { accountRecords } from '@/services/storage/records';
-import { files } from './support/memoryFileSystem';
+import { isOnlyInMemory, unsaved } from '@/services/storage/unsaved';
+import { File, files } from './support/memoryFileSystem';
 
 // A phone has React Native's FormData before axios loads.
 jest.mock('axios', () => {
@@ -80,6 +81,28 @@ test('a file that is no photo, or is gone, is told apart from being offline', as
   await keep('text', {});
   await expect(photos.prepare('text')).rejects.toBeInstanceOf(UnusablePhoto);
   await expect(photos.prepare('missing')).rejects.toBeInstanceOf(UnusablePhoto);
+});
+
+test('on a full phone a photo goes as it was taken, and is shrunk and kept once there is room', async () => {
+  files.clear();
+  files.set('file:///cache/full', { width: 3024, height: 4032 });
+  const full = () => {
+    throw new Error('No space left on device');
+  };
+  const spies = [jest.spyOn(File.prototype, 'write'), jest.spyOn(files, 'set')].map((spy) =>
+    spy.mockImplementation(full),
+  );
+  await photos.keep('full', 'file:///cache/full');
+  expect((await photos.prepare('full')).part.uri).toBe('file:///cache/full');
+  expect(isOnlyInMemory(unsaved.getState(), ['full'])).toBe(true);
+
+  spies.forEach((spy) => spy.mockRestore());
+  const { uri } = await photos.prepare('full');
+  expect([...files]).toMatchObject([['file:///documents/photos/user/full.jpg', { width: 1200 }]]);
+  expect([uri, isOnlyInMemory(unsaved.getState(), ['full'])]).toEqual([
+    'file:///documents/photos/user/full.jpg',
+    false,
+  ]);
 });
 
 test('the background task finds the session and the queue on a locked phone, and uploads the photo as a file part', async () => {

@@ -64,7 +64,27 @@ const scenario = fc.record({
   writesUntilKill: fc.array(fc.nat(4), { maxLength: 2 }),
 });
 
-async function play({ phone, onServer }, { reports, faults, writesUntilKill }) {
+// A kill loses what only memory holds, and the user is told so. With a failing disk these runs have none.
+const withDiskOrDiscards = fc
+  .tuple(
+    scenario,
+    fc.oneof(
+      fc.constant([]),
+      fc.array(fc.constantFrom(true, true, true, false), { minLength: 5, maxLength: 60, size: 'max' }),
+    ),
+    fc.array(fc.boolean(), { minLength: 3, maxLength: 3 }),
+  )
+  .map(([base, diskFaults, discards]) => ({
+    ...base,
+    ...(diskFaults.length > 0 && {
+      faults: base.faults.map((fault) => (['killedInFlight', 'signedOut'].includes(fault) ? 'lostReply' : fault)),
+      writesUntilKill: [],
+    }),
+    diskFaults,
+    discards,
+  }));
+
+async function play({ phone, onServer }, { reports, faults, writesUntilKill, diskFaults = [], discards = [] }) {
   phone.disk.clear();
   const plans = reports.map(({ text, photos, refused, taps }) => {
     const words = photos.length > 0 ? text : 'Help';
@@ -79,14 +99,32 @@ async function play({ phone, onServer }, { reports, faults, writesUntilKill }) {
     };
   });
   phone.faults = [...faults];
+  phone.diskFaults = [...diskFaults];
   await Promise.all(plans.flatMap(({ report, taps }) => Array.from({ length: taps }, () => phone.outbox.add(report))));
+  if (discards.includes(true)) await phone.idle();
+  // As on screen, only a report that the server has not confirmed can be discarded.
+  const discarded = (phone.outbox.items.getState() ?? [])
+    .filter(
+      ({ clientId, delivered }) =>
+        !delivered && discards[plans.findIndex(({ report }) => report.clientId === clientId)],
+    )
+    .map(({ clientId }) => clientId);
+  await Promise.all(discarded.map(phone.outbox.discard));
   phone.writesUntilKill = [...writesUntilKill];
   await phone.settle();
   phone.writesUntilKill = [];
+  phone.diskFaults = [];
 
   const stored = await onServer(10);
   for (const { report, widths, arrives, whole } of plans) {
     const copies = stored.filter(({ clientId }) => clientId === report.clientId);
+    if (discarded.includes(report.clientId)) {
+      expect(copies.length).toBeLessThan(2);
+      for (const { expectedPhotos, photos } of copies) expect(expectedPhotos).toBe(photos.length);
+      expect([...phone.disk.keys()].join()).not.toContain(report.clientId);
+      expect(report.photoNames.filter((name) => phone.files.has(name))).toEqual([]);
+      continue;
+    }
     expect(copies.map(({ photos }) => photos.map(({ width }) => width).sort())).toEqual(arrives ? [widths] : []);
     if (arrives) expect(copies[0]).toMatchObject({ text: report.text, expectedPhotos: widths.length });
     // Whatever did not arrive is still on the phone, with its reason.
@@ -99,8 +137,7 @@ async function play({ phone, onServer }, { reports, faults, writesUntilKill }) {
   }
 }
 
-it('loses, doubles and strands nothing through 1,000 runs of kills, lost replies, portals, errors and double taps', async () => {
-  const scenarios = fc.sample(scenario, { seed: 20270106, numRuns: 1000 });
+async function playAll(scenarios) {
   const lanes = await Promise.all(Array.from({ length: 8 }, newPhone));
   await Promise.all(
     lanes.map(async (lane) => {
@@ -112,7 +149,19 @@ it('loses, doubles and strands nothing through 1,000 runs of kills, lost replies
     }),
   );
   expect(scenarios).toEqual([]);
-}, 600_000);
+}
+
+it(
+  'loses, doubles and strands nothing through 1,000 runs of kills, lost replies, portals, errors and double taps',
+  () => playAll(fc.sample(scenario, { seed: 20270106, numRuns: 1000 })),
+  600_000,
+);
+
+it(
+  'does the same through 300 runs with a failing disk and discards, and leaves no photo expected',
+  () => playAll(fc.sample(withDiskOrDiscards, { seed: 20270107, numRuns: 300 })),
+  600_000,
+);
 
 it('stores a report before any request, and sends its text before its photos', async () => {
   const { phone } = await newPhone();

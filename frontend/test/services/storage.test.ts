@@ -1,7 +1,10 @@
 import { expect, it, vi } from 'vitest';
 import { queuedReportSchema } from '@/services/outbox/item';
+import { NotSaved, StoreUnavailable } from '@/services/storage/failures';
 import { upgradeStorage } from '@/services/storage/format';
 import { accountRecords, eraseAccountRecords } from '@/services/storage/records';
+import { isOnlyInMemory, unsaved } from '@/services/storage/unsaved';
+import { withMemory } from '@/services/storage/withMemory';
 
 function storeWith(entries) {
   const disk = new Map(Object.entries(entries));
@@ -46,4 +49,61 @@ it('keeps accounts apart', async () => {
   const store = storeWith({ 'account/u/outbox/a': FORMAT_1_REPORT, 'account/u2/outbox/a': FORMAT_1_REPORT });
   await eraseAccountRecords(store, 'u');
   expect([(await outboxIn(store, 'u').all()).length, (await outboxIn(store, 'u2').all()).length]).toEqual([0, 1]);
+});
+
+function breakable(entries) {
+  const { disk, ...calls } = storeWith(entries);
+  const timers = [];
+  const device = {
+    disk,
+    error: null,
+    async mend() {
+      device.error = null;
+      timers.splice(0).forEach((run) => run());
+      await new Promise((resolve) => setImmediate(resolve));
+    },
+  };
+  const failing = Object.entries(calls).map(([name, call]) => [
+    name,
+    (...args) => (device.error ? Promise.reject(device.error) : call(...args)),
+  ]);
+  const after = (_, run) => timers.push(run);
+  return { device, store: withMemory(Object.fromEntries(failing), { assumeMissing: 'ifLikely', after }) };
+}
+
+it('goes on from memory while the disk fails, says what is not saved, and writes it when the disk is back', async () => {
+  const { device, store } = breakable({ 'r/kept': '1', 'r/changed': '1', 'r/removed': '1' });
+  await Promise.all((await store.keys()).map(store.get));
+  device.error = new Error('closed');
+  for (const change of [
+    () => store.set('r/new', '2'),
+    () => store.set('r/changed', '2'),
+    () => store.remove('r/removed'),
+  ])
+    await expect(change()).rejects.toBeInstanceOf(NotSaved);
+  const expected = { 'r/kept': '1', 'r/changed': '2', 'r/new': '2' };
+  expect(await store.keys()).toEqual(Object.keys(expected));
+  expect(await Promise.all(Object.keys(expected).map(store.get))).toEqual(Object.values(expected));
+  const lost = () => ['kept', 'changed', 'new'].filter((id) => isOnlyInMemory(unsaved.getState(), [id]));
+  expect(lost()).toEqual(['new']);
+
+  await device.mend();
+  expect([Object.fromEntries(device.disk), lost()]).toEqual([expected, []]);
+});
+
+it('never takes a failed read for an empty store', async () => {
+  const { device, store } = breakable({ queue: 'report' });
+  device.error = new Error('unreadable');
+  await expect(store.keys()).rejects.toThrow('unreadable');
+  await expect(store.get('queue')).rejects.toThrow('unreadable');
+});
+
+it('starts empty on a store that will not open, and overwrites nothing that it turns out to hold', async () => {
+  const { device, store } = breakable({ changed: 'old', removed: 'old' });
+  device.error = new StoreUnavailable(null);
+  expect(await Promise.all(['changed', 'removed', 'new'].map(store.get))).toEqual([null, null, null]);
+  await Promise.allSettled([store.set('changed', 'new'), store.remove('removed'), store.set('new', 'new')]);
+  await device.mend();
+  expect(Object.fromEntries(device.disk)).toEqual({ changed: 'old', removed: 'old', new: 'new' });
+  expect(await store.get('changed')).toBe('new');
 });

@@ -8,10 +8,10 @@ import { Icon } from '../common/Icon';
 import { Row } from '../common/Layout';
 
 /** Each tick stands for something that happened. `report` is the server's copy, if there is one. */
-export function DeliverySteps({ report }: { report?: Report }): ReactElement {
+export function DeliverySteps({ report, saved }: { report?: Report; saved: boolean }): ReactElement {
   const handled = report !== undefined && report.status !== 'submitted';
   const steps = [
-    { label: 'Saved on this phone', done: true },
+    ...(saved || !report ? [{ label: 'Saved on this phone', done: saved }] : []),
     { label: 'Delivered', done: report !== undefined },
     { label: 'Seen by staff', done: Boolean(report?.seenAt) },
     ...(handled ? [{ label: STATUS_LABELS[report.status], done: true }] : []),

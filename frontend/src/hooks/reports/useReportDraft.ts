@@ -4,6 +4,7 @@ import { draftsOf, emptyDraft, isFresh, isWorthResuming, type Draft } from '@/se
 import { recoverPicked } from '@/services/media/gallery';
 import { photoFiles } from '@/services/media/photoFiles';
 import { exclusive } from '@/services/storage/exclusive';
+import { goOnUnsaved } from '@/services/storage/failures';
 import { newClientId } from '@/utils/ids';
 import { inBackground } from '@/utils/inBackground';
 import { useAccount } from '../account/useAccount';
@@ -23,7 +24,7 @@ export interface ReportDraft {
   forgetSent: () => void;
 }
 
-const CANNOT_SAVE = 'This device could not save your draft. It may be out of space.';
+const CANNOT_READ_PHOTO = 'That photo could not be read. Remove it, and add it again.';
 const TOO_MANY_PHOTOS = `A report can have at most ${LIMITS.photosPerReport} photos. The rest were left out.`;
 
 /** The form's contents, written to disk at every change. */
@@ -38,7 +39,7 @@ export function useReportDraft(): ReportDraft {
   const latest = useRef(draft);
 
   const inTurn = (work: () => Promise<void>): void =>
-    void exclusive(`drafts/${userId}`, work).catch(() => setProblem(CANNOT_SAVE));
+    inBackground(exclusive(`drafts/${userId}`, work).catch(goOnUnsaved));
 
   function edit(change: Partial<Draft>): void {
     const next = { ...latest.current, ...change, editedAt: Date.now() };
@@ -52,7 +53,7 @@ export function useReportDraft(): ReportDraft {
     const room = LIMITS.photosPerReport - latest.current.photoNames.length;
     const names = uris.slice(0, room).map((uri) => {
       const name = newClientId();
-      files.keep(name, uri).catch(() => setProblem(CANNOT_SAVE));
+      files.keep(name, uri).catch(() => setProblem(CANNOT_READ_PHOTO));
       return name;
     });
     if (names.length > 0) edit({ photoNames: [...latest.current.photoNames, ...names] });

@@ -16,7 +16,9 @@ import {
 import type { Paged } from '@/components/common/PagedList';
 import { api } from '@/services/api/api';
 import { isRefusal } from '@/services/api/failures';
+import { dropReceipt } from '@/services/outbox/receipts';
 import { refreshReport, rememberReport, REPORT_KEYS, type CachedNews } from '@/services/reports/reportCache';
+import { useAccount } from '../account/useAccount';
 import { useOrg } from '../organizations/useOrgs';
 import { usePagedQuery } from '../server/usePagedQuery';
 
@@ -79,12 +81,14 @@ export function useReport(id: string | undefined): UseQueryResult<ReportDetail> 
 export function useDeleteReport(): UseMutationResult<void, Error, string> {
   const queryClient = useQueryClient();
   const orgId = useOrg().id;
+  const userId = useAccount().user.id;
   return useMutation({
     mutationFn: (id) =>
       api('deleteReport', { params: { id } }).catch((error: unknown) => {
         // An earlier try arrived, and only its answer was lost.
         if (!isRefusal(error, 'report_withdrawn')) throw error;
       }),
+    onSuccess: (_result, id) => dropReceipt(userId, id),
     onSettled: (_result, _error, id) => refreshReport(queryClient, { id, orgId }),
   });
 }

@@ -16,7 +16,7 @@ interface Form {
   locationOff: boolean;
 }
 
-/** Resolves to the report's `clientId` once it is on disk. One form has one id, so a double tap makes one report. */
+/** Resolves to the report's `clientId` once it is in the queue. One form has one id, so a double tap makes one report. */
 export function useSendReport(): UseMutationResult<string, Error, Form> {
   const outbox = useOutbox();
   const [clientId] = useState(newClientId);
@@ -25,15 +25,12 @@ export function useSendReport(): UseMutationResult<string, Error, Form> {
     mutationFn: async ({ draft, category, location, locationOff }) => {
       const { orgId, text, anonymous, locationNote, photoNames } = draft;
       const wantsFix = draft.pin === null && !locationOff && !(location && isGoodFix(location, Date.now()));
-      const added = outbox.add({
+      await outbox.add({
         ...{ clientId, orgId, text, anonymous, locationNote, photoNames, location, locationOff, wantsFix },
         categoryId: category.id,
         categoryName: category.name,
         destination: draft.destination ?? category.defaultDestination,
       });
-      await added.catch(() =>
-        Promise.reject(new Error('Not sent: this device could not save the report. Free some space, or call.')),
-      );
       if (wantsFix) inBackground(followWithLateFix(outbox, clientId));
       // Lets the request leave before the thread is drawn.
       await new Promise((resolve) => setTimeout(resolve));

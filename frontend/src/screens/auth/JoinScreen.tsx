@@ -7,8 +7,10 @@ import { Card } from '@/components/common/Card';
 import { FormField } from '@/components/common/Field';
 import { Screen } from '@/components/common/Screen';
 import { Welcome } from '@/components/common/Welcome';
+import { StrandedReports } from '@/components/outbox/StrandedReports';
 import { useGoBack } from '@/hooks/device/useGoBack';
 import { useJoinOrCreateOrg } from '@/hooks/organizations/useOrgs';
+import { useStrandedReports } from '@/hooks/reports/useOutbox';
 import { endSession } from '@/services/session/endSession';
 import { inBackground } from '@/utils/inBackground';
 
@@ -66,6 +68,7 @@ export function JoinScreen(): ReactElement {
       title="Join your campus"
       line="Your reports go to its security desk, and its alerts come to you."
     >
+      <StrandedReports items={useStrandedReports()} why="leftCampus" />
       <JoinOrCreate />
       <Button
         label="Sign out"

@@ -7,6 +7,8 @@ import { Callout, ErrorCallout } from '@/components/common/Callout';
 import { Card } from '@/components/common/Card';
 import { FormField } from '@/components/common/Field';
 import { Welcome } from '@/components/common/Welcome';
+import { StrandedReports } from '@/components/outbox/StrandedReports';
+import { useUnsentOnDevice } from '@/hooks/reports/useOutbox';
 import { useServerConfig } from '@/hooks/server/useServerConfig';
 import { useRequestCode, useVerifyCode } from '@/hooks/account/useSignIn';
 import { PasskeySignIn } from './PasskeySignIn';
@@ -71,12 +73,14 @@ function CodeStep({ email, onBack }: { email: string; onBack: () => void }): Rea
 
 export function SignInScreen(): ReactElement {
   const [{ email, sent }, setStep] = useState({ email: '', sent: false });
+  const unsent = useUnsentOnDevice();
   return (
     <Welcome
       icon="shield"
       title="Campus Safety"
       line={sent ? `Enter the code for ${email}.` : 'Reach campus security in seconds.'}
     >
+      {!sent && <StrandedReports items={unsent} why="signedOut" />}
       {sent ? (
         <CodeStep email={email} onBack={() => setStep({ email, sent: false })} />
       ) : (

@@ -8,14 +8,16 @@ import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
 import { ActionCard } from '@/components/home/ActionCard';
 import { CallAdvice } from '@/components/outbox/CallAdvice';
+import { StrandedReports } from '@/components/outbox/StrandedReports';
 import { useDeviceNow, useServerNow } from '@/hooks/device/useNow';
 import { useOrg } from '@/hooks/organizations/useOrgs';
-import { useUnsentReports } from '@/hooks/reports/useOutbox';
+import { useStrandedReports, useUnsentReports } from '@/hooks/reports/useOutbox';
 import { useMyReports, useReportCounts, useUnreadReply } from '@/hooks/reports/useReports';
 import type { QueuedReport } from '@/services/outbox/item';
 import { countOf } from '@/utils/format';
 import { HomeAlertBanner } from '../alerts/HomeAlertBanner';
 import { HomeEscortCard } from '../escort/HomeEscortCard';
+import { UnsavedWarning } from '../reports/UnsavedWarning';
 
 /** The advice to call, when a report has not got through to security or nobody there has opened it. */
 function ReportWarning({ unsent }: { unsent: QueuedReport[] }): ReactElement | null {
@@ -23,7 +25,11 @@ function ReportWarning({ unsent }: { unsent: QueuedReport[] }): ReactElement | n
   const deviceNow = useDeviceNow(SECOND);
   const now = useServerNow(SECOND);
   const reports = useMyReports().data ?? [];
-  if (unsent.some((item) => !item.delivered && isUndeliveredTooLong(item, deviceNow)))
+  const reply = useUnreadReply();
+  // An answer to a report that no list has shown yet may be to one whose confirmation was lost.
+  const mayBeAnswered = ({ orgId, categoryName }: QueuedReport): boolean =>
+    reply?.orgId === orgId && reply.categoryName === categoryName && reports.every(({ id }) => id !== reply.reportId);
+  if (unsent.some((item) => !item.delivered && !mayBeAnswered(item) && isUndeliveredTooLong(item, deviceNow)))
     return <CallAdvice why="undelivered" org={org} />;
   const unseen = reports.some((report) => now - Date.parse(report.createdAt) < HOUR && isUnseenTooLong(report, now));
   return unseen ? <CallAdvice why="unseen" org={org} /> : null;
@@ -44,12 +50,17 @@ export function HomeScreen(): ReactElement {
   const org = useOrg();
   const open = useReportCounts().data?.mineOpen;
   const unsent = useUnsentReports();
+  const stranded = useStrandedReports();
+  const waiting = unsent.filter((item) => !stranded.includes(item));
+  const openMyReports = (): void => navigation.navigate('Tabs', { screen: 'MyReports' });
 
   return (
     <Screen title="Campus Safety" subtitle={org.name}>
       <HomeEscortCard />
       <HomeAlertBanner />
-      {(Boolean(open) || unsent.length > 0) && <ReportWarning unsent={unsent} />}
+      <StrandedReports items={stranded} why="leftCampus" onOpen={openMyReports} />
+      <UnsavedWarning items={waiting} />
+      {(Boolean(open) || waiting.length > 0) && <ReportWarning unsent={waiting} />}
       <UnreadReply />
       <ActionCard
         main
@@ -77,7 +88,7 @@ export function HomeScreen(): ReactElement {
         tone={unsent.length > 0 ? 'caution' : 'neutral'}
         title={open === undefined ? 'My reports' : open ? countOf(open, 'open report') : 'No open reports'}
         detail={unsent.length > 0 ? `${countOf(unsent.length, 'report')} not fully sent` : undefined}
-        onPress={() => navigation.navigate('Tabs', { screen: 'MyReports' })}
+        onPress={openMyReports}
       />
     </Screen>
   );

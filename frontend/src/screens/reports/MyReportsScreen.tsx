@@ -6,6 +6,7 @@ import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { EmptyState } from '@/components/common/States';
 import { QueuedCard } from '@/components/outbox/QueuedCard';
+import { UnsentPhotos } from '@/components/outbox/UnsentPhotos';
 import { ReportCard } from '@/components/reports/ReportCard';
 import { useDeviceNow, useServerNow } from '@/hooks/device/useNow';
 import { useUnsentReports } from '@/hooks/reports/useOutbox';
@@ -19,16 +20,14 @@ export function MyReportsScreen(): ReactElement {
   const now = useServerNow();
   const deviceNow = useDeviceNow();
   const offline = useStore(connection) === 'offline';
-  // After a lost reply the server can list a report that the queue still holds.
-  const queued = useUnsentReports().filter(
-    (item) => !item.delivered && !reports.data?.some(({ clientId }) => clientId === item.clientId),
-  );
+  const queued = useUnsentReports();
+  const whole = reports.data?.filter((report) => queued.every(({ clientId }) => clientId !== report.clientId));
   const show = (id: string): void => navigation.navigate('ReportThread', { id });
 
   return (
     <Screen title="My Reports" subtitle={open ? `${open} open` : undefined} layout="fill">
       <PagedList
-        query={queued.length > 0 && offline ? { ...reports, data: reports.data ?? [] } : reports}
+        query={{ ...reports, data: whole ?? (queued.length > 0 && offline ? [] : undefined) }}
         keyOf={({ id }) => id}
         renderItem={(report) => (
           <ReportCard report={report} side="reporter" now={now} onPress={() => show(report.id)} />
@@ -40,10 +39,13 @@ export function MyReportsScreen(): ReactElement {
                 <QueuedCard
                   key={item.clientId}
                   item={item}
+                  report={reports.data?.find(({ clientId }) => clientId === item.clientId)}
                   offline={offline}
                   now={deviceNow}
                   onPress={() => show(item.clientId)}
-                />
+                >
+                  {item.delivered && <UnsentPhotos item={item} />}
+                </QueuedCard>
               ))}
             </Stack>
           )

@@ -11,16 +11,19 @@ import { ConfirmSheet } from '@/components/common/Sheet';
 import { CallAdvice } from '@/components/outbox/CallAdvice';
 import { DeliverySteps } from '@/components/outbox/DeliverySteps';
 import { QueuedCard } from '@/components/outbox/QueuedCard';
+import { StrandedReports } from '@/components/outbox/StrandedReports';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useGoBack } from '@/hooks/device/useGoBack';
 import { useDeviceNow } from '@/hooks/device/useNow';
 import { useOrg, useOrgs } from '@/hooks/organizations/useOrgs';
-import { useOutbox } from '@/hooks/reports/useOutbox';
+import { useOutbox, useStrandedReports, useUnsavedAmong } from '@/hooks/reports/useOutbox';
 import { draftFrom, draftsOf } from '@/services/drafts/draft';
 import { refusalOf, UNTRIED, type QueuedReport } from '@/services/outbox/item';
+import { goOnUnsaved } from '@/services/storage/failures';
 import { connection } from '@/services/websocket/realtime';
 import { inBackground } from '@/utils/inBackground';
 import { QueuedPhotos } from './QueuedPhotos';
+import { UnsavedWarning } from './UnsavedWarning';
 
 function WaysOut({ item, code }: { item: QueuedReport; code: string }): ReactElement {
   const navigation = useNavigation();
@@ -32,7 +35,7 @@ function WaysOut({ item, code }: { item: QueuedReport; code: string }): ReactEle
   const edit = useMutation({
     mutationFn: async () => {
       const draft = { ...draftFrom(item), orgId };
-      await draftsOf(userId).set(draft.id, draft);
+      await draftsOf(userId).set(draft.id, draft).catch(goOnUnsaved);
       navigation.dispatch(StackActions.replace('ReportForm'));
       await outbox.release(item.clientId);
     },
@@ -60,6 +63,8 @@ export function QueuedThread({ item }: { item: QueuedReport }): ReactElement {
   const org = useOrgs().data?.find(({ id }) => id === item.orgId);
   const [discarding, setDiscarding] = useState(false);
   const refusal = refusalOf(item);
+  const saved = useUnsavedAmong([item]).length === 0;
+  const stranded = useStrandedReports().filter(({ clientId }) => clientId === item.clientId);
 
   return (
     <Screen
@@ -74,8 +79,10 @@ export function QueuedThread({ item }: { item: QueuedReport }): ReactElement {
         )
       }
     >
-      <DeliverySteps />
-      {refusal && <Callout tone="danger" icon="error-outline" text={refusal.message} />}
+      <DeliverySteps saved={saved} />
+      <UnsavedWarning items={[item]} />
+      <StrandedReports items={stranded} why="leftCampus" />
+      {refusal && stranded.length === 0 && <Callout tone="danger" icon="error-outline" text={refusal.message} />}
       {org && isUndeliveredTooLong(item, now) && <CallAdvice why="undelivered" org={org} />}
       <QueuedCard item={item} offline={offline} now={now}>
         <QueuedPhotos item={item} />
@@ -88,7 +95,7 @@ export function QueuedThread({ item }: { item: QueuedReport }): ReactElement {
         onClose={() => setDiscarding(false)}
         onConfirm={() => {
           goBack();
-          inBackground(outbox.change(item.clientId, () => null));
+          inBackground(outbox.discard(item.clientId));
         }}
       />
     </Screen>

@@ -21,18 +21,22 @@ import { useOrgs } from '@/hooks/organizations/useOrgs';
 import { useOutbox } from '@/hooks/reports/useOutbox';
 import { useDeleteReport, useMyReports, useReport } from '@/hooks/reports/useReports';
 import type { QueuedReport } from '@/services/outbox/item';
+import { unsaved } from '@/services/storage/unsaved';
 import { space } from '@/theme';
 import { inBackground } from '@/utils/inBackground';
 import { Thread } from '../thread/Thread';
 import { QueuedPhotos } from './QueuedPhotos';
 import { QueuedThread } from './QueuedThread';
+import { UnsavedWarning } from './UnsavedWarning';
 
-function DeliveryStatus({ report }: { report: Report }): ReactElement {
+function DeliveryStatus({ report, item }: { report: Report; item: QueuedReport | undefined }): ReactElement {
   const org = useOrgs().data?.find(({ id }) => id === report.orgId);
   const overdue = isUnseenTooLong(report, useServerNow(SECOND));
+  const storageWorks = useStore(unsaved, ({ size }) => size === 0);
   return (
     <ScrollView tabIndex={0} style={styles.delivery} contentContainerStyle={styles.deliveryContent}>
-      <DeliverySteps report={report} />
+      <DeliverySteps report={report} saved={storageWorks} />
+      {item && <UnsavedWarning items={[item]} />}
       {org && overdue && <CallAdvice why="unseen" org={org} />}
     </ScrollView>
   );
@@ -62,7 +66,7 @@ function DeliveredThread({ reportId, item }: { reportId: string; item: QueuedRep
         )
       }
     >
-      {report && <DeliveryStatus report={report} />}
+      {report && <DeliveryStatus report={report} item={item} />}
       <View style={styles.thread}>
         <Thread reportId={reportId} side="reporter" banner={item && <QueuedPhotos item={item} />} />
       </View>

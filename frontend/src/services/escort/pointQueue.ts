@@ -1,5 +1,6 @@
 import { escortPointSchema, type EscortPoint } from '@campus/domain/schemas/escort';
 import * as z from 'zod';
+import { goOnUnsaved } from '../storage/failures';
 import { accountRecords } from '../storage/records';
 import type { EscortSetup } from './types';
 
@@ -28,7 +29,7 @@ export function pointQueue({ store, userId, exclusive }: EscortSetup, escortId: 
   const change = (edit: (points: EscortPoint[]) => EscortPoint[]): Promise<void> =>
     exclusive('escort-points', async () => {
       const points = edit(await read());
-      await (points.length > 0 ? records.set(ID, { escortId, points }) : records.remove(ID));
+      await (points.length > 0 ? records.set(ID, { escortId, points }) : records.remove(ID)).catch(goOnUnsaved);
     });
 
   return {

@@ -1,5 +1,6 @@
 import type * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { goOnUnsaved } from '../storage/failures';
 import { accountRecords } from '../storage/records';
 import type { EscortSetup } from './types';
 import { walkSchema, type Walk } from './walk';
@@ -27,11 +28,8 @@ export interface WalkStorage {
 export function createWalkStorage({ store, userId, exclusive, isActive }: EscortSetup): WalkStorage {
   const records = accountRecords(store, userId, 'walk', storedSchema);
   const current: WalkStorage['current'] = createStore<Walk | null | undefined>(() => undefined);
-  /** The last write failed, so memory is ahead of the disk. A full disk must not stop a call for help. */
-  let unsaved = false;
 
   async function load(): Promise<Walk | null> {
-    if (unsaved) return current.getState() ?? null;
     const stored = await records.get(ID);
     return stored && fromStored(stored);
   }
@@ -42,12 +40,7 @@ export function createWalkStorage({ store, userId, exclusive, isActive }: Escort
       if (!isActive()) return null;
       const after = await edit(before);
       if (!isActive()) return null;
-      if (after !== before || unsaved) {
-        unsaved = await (after ? records.set(ID, toStored(after)) : records.remove(ID)).then(
-          () => false,
-          () => true,
-        );
-      }
+      if (after !== before) await (after ? records.set(ID, toStored(after)) : records.remove(ID)).catch(goOnUnsaved);
       if (JSON.stringify(after) !== JSON.stringify(current.getState())) current.setState(after, true);
       return after;
     });

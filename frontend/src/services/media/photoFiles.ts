@@ -3,10 +3,14 @@ import { uploadSize } from '@campus/domain/rules/photoSize';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { exclusive } from '../storage/exclusive';
+import { noteUnsaved } from '../storage/unsaved';
 import { NOT_A_PHOTO, PHOTO_GONE, UnusablePhoto, type PhotoFiles } from './types';
 
-/** Decoding turns the picture upright, and saving writes no metadata. */
-async function shrink(original: File): Promise<File> {
+/** Photos that could not be moved to documents, and are used from where the camera or picker left them. */
+const notMoved = new Map<string, File>();
+
+/** Decoding turns the picture upright, and saving writes no metadata. Null if there is no room for the result. */
+async function shrink(original: File): Promise<File | null> {
   const context = ImageManipulator.manipulate(original.uri);
   try {
     // The picker can report a size of zero, so measure the decoded picture.
@@ -14,46 +18,90 @@ async function shrink(original: File): Promise<File> {
     const size = uploadSize(full);
     const image =
       size.width < full.width || size.height < full.height ? await context.resize(size).renderAsync() : full;
-    const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: LIMITS.photoQualityPct / 100 });
+    const saved = await image
+      .saveAsync({ format: SaveFormat.JPEG, compress: LIMITS.photoQualityPct / 100 })
+      .catch(() => null);
     new Set([full, image]).forEach((bitmap) => bitmap.release());
-    return new File(uri);
+    return saved && new File(saved.uri);
   } finally {
     context.release();
   }
 }
 
-function discard(entry: File | Directory): void {
-  if (entry.exists) entry.delete();
+function discard(entry: File | Directory | undefined): void {
+  if (entry?.exists) entry.delete();
 }
 
 export function photoFiles(userId: string): PhotoFiles {
   const folder = new Directory(Paths.document, 'photos', userId);
+  const keyOf = (name: string): string => `${userId}/${name}`;
   const original = (name: string): File => new File(folder, `${name}.original`);
   const prepared = (name: string): File => new File(folder, `${name}.jpg`);
   const inTurn = <Result>(name: string, work: () => Result | Promise<Result>): Promise<Result> =>
     exclusive(`photo/${name}`, async () => await work());
 
+  async function tryToMove(file: File, target: File): Promise<boolean> {
+    try {
+      folder.create({ idempotent: true, intermediates: true });
+      await file.move(target, { overwrite: true });
+      return true;
+    } catch {
+      return false;
+    }
+  }
+
+  function forgetSource(key: string): void {
+    notMoved.delete(key);
+    noteUnsaved(key, undefined);
+  }
+
+  function discardSource(key: string): void {
+    discard(notMoved.get(key));
+    forgetSource(key);
+  }
+
+  /** Both the camera and the picker give a cached copy that is ours. Moving it leaves none behind. */
+  async function moveIn(name: string, source: File): Promise<void> {
+    if (await tryToMove(source, original(name))) return forgetSource(keyOf(name));
+    notMoved.set(keyOf(name), source);
+    noteUnsaved(keyOf(name), 'missing');
+  }
+
+  /** On a full phone the photo goes as it was taken. The server shrinks it too, and drops its metadata. */
+  async function fileToSend(name: string): Promise<File> {
+    const waiting = notMoved.get(keyOf(name));
+    if (waiting) await moveIn(name, waiting);
+    const source = notMoved.get(keyOf(name)) ?? original(name);
+    if (!source.exists) return prepared(name);
+
+    const shrunk = await shrink(source);
+    if (!shrunk || !(await tryToMove(shrunk, prepared(name)))) return shrunk ?? source;
+    source.delete();
+    forgetSource(keyOf(name));
+    return prepared(name);
+  }
+
   return {
-    keep: (name, sourceUri) =>
-      inTurn(name, () => {
-        folder.create({ idempotent: true, intermediates: true });
-        // Both the camera and the picker give a cached copy that is ours. Moving it leaves none behind.
-        return new File(sourceUri).move(original(name));
-      }),
+    keep: (name, sourceUri) => inTurn(name, () => moveIn(name, new File(sourceUri))),
 
     prepare: (name) =>
       inTurn(name, async () => {
-        if (original(name).exists) {
-          await (await shrink(original(name))).move(prepared(name), { overwrite: true });
-          original(name).delete();
-        }
+        const { exists, uri } = await fileToSend(name);
         // Uploading a missing file would look like being offline.
-        if (!prepared(name).exists) throw new UnusablePhoto(PHOTO_GONE);
-        const { uri } = prepared(name);
+        if (!exists) throw new UnusablePhoto(PHOTO_GONE);
         return { uri, part: { uri, name: 'photo.jpg', type: 'image/jpeg' } };
       }),
 
-    remove: (name) => inTurn(name, () => [original(name), prepared(name)].forEach(discard)),
-    erase: () => inTurn(userId, () => discard(folder)),
+    remove: (name) =>
+      inTurn(name, () => {
+        discardSource(keyOf(name));
+        [original(name), prepared(name)].forEach(discard);
+      }),
+
+    erase: () =>
+      inTurn(userId, () => {
+        [...notMoved.keys()].filter((key) => key.startsWith(keyOf(''))).forEach(discardSource);
+        discard(folder);
+      }),
   };
 }

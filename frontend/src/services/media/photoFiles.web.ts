@@ -1,5 +1,7 @@
-import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
+import { browserDatabase } from '../storage/browserDatabase';
 import { exclusive } from '../storage/exclusive';
+import { goOnUnsaved } from '../storage/failures';
+import { withMemory } from '../storage/withMemory';
 import { shrinkInBrowser } from './shrinkInBrowser';
 import { PHOTO_GONE, UnusablePhoto, type PhotoFiles } from './types';
 
@@ -9,15 +11,15 @@ interface StoredPhoto {
   prepared: boolean;
 }
 
-const store = createStore('campus-safety-photos', 'photos');
+const store = withMemory<StoredPhoto>(browserDatabase('campus-safety-photos', 'photos'), { assumeMissing: 'never' });
 const previewUrls = new Map<string, string>();
 
 export function photoFiles(userId: string): PhotoFiles {
   const prefix = `${userId}/`;
-  const ownKeys = async (): Promise<string[]> => (await keys<string>(store)).filter((key) => key.startsWith(prefix));
+  const ownKeys = async (): Promise<string[]> => (await store.keys()).filter((key) => key.startsWith(prefix));
   const inTurn = <Result>(name: string, work: (key: string) => Promise<Result>): Promise<Result> =>
     exclusive(`photo/${name}`, () => work(prefix + name));
-  const write = (key: string, photo: StoredPhoto): Promise<void> => set(key, photo, store);
+  const write = (key: string, photo: StoredPhoto): Promise<void> => store.set(key, photo).catch(goOnUnsaved);
 
   return {
     keep: (name, sourceUri) =>
@@ -25,7 +27,7 @@ export function photoFiles(userId: string): PhotoFiles {
 
     prepare: (name) =>
       inTurn(name, async (key) => {
-        const stored = await get<StoredPhoto>(key, store);
+        const stored = await store.get(key);
         if (!stored) throw new UnusablePhoto(PHOTO_GONE);
         let jpeg = new Blob([stored.bytes], { type: 'image/jpeg' });
         if (!stored.prepared) {
@@ -41,9 +43,9 @@ export function photoFiles(userId: string): PhotoFiles {
       inTurn(name, (key) => {
         URL.revokeObjectURL(previewUrls.get(key) ?? '');
         previewUrls.delete(key);
-        return del(key, store);
+        return store.remove(key);
       }),
 
-    erase: async () => delMany(await ownKeys(), store),
+    erase: async () => void (await Promise.all((await ownKeys()).map(store.remove))),
   };
 }

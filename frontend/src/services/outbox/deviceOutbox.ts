@@ -4,6 +4,7 @@ import { photoFiles } from '../media/photoFiles';
 import { exclusive } from '../storage/exclusive';
 import { keyValue } from '../storage/keyValue';
 import { createOutbox, type Outbox } from './outbox';
+import { keepReceipt } from './receipts';
 
 let open: { userId: string; outbox: Outbox } | undefined;
 
@@ -19,6 +20,7 @@ export function outboxOf(userId: string): Outbox {
     exclusive,
     now: Date.now,
     after,
+    keepReceipt: (report) => keepReceipt(userId, report),
   });
   open = { userId, outbox };
   return outbox;

@@ -47,6 +47,8 @@ export const queuedReportSchema = contentSchema.extend({
   delivered: z
     .object({ reportId: z.string(), expectedPhotos: z.number(), locationAt: z.number().nullable() })
     .nullable(),
+  /** Emptied by its writer. It stays until the server, which may have the report, expects no more photos. */
+  discarded: z.boolean().optional(),
 });
 export type QueuedReport = z.infer<typeof queuedReportSchema>;
 
@@ -56,7 +58,7 @@ export interface WrittenReport extends z.infer<typeof contentSchema> {
   wantsFix: boolean;
 }
 
-export type Step = { kind: 'create' | 'amend' } | { kind: 'upload' | 'attach'; photo: QueuedPhoto };
+export type Step = { kind: 'create' | 'amend' | 'cancelPhotos' } | { kind: 'upload' | 'attach'; photo: QueuedPhoto };
 
 export const UNTRIED: Attempts = { failures: 0, retryAt: 0, refusal: null };
 
@@ -83,6 +85,7 @@ export function refusalOf(item: QueuedReport): Attempts['refusal'] {
 
 /** All that is left to do, most urgent first. The text never waits for a photo. */
 function stepsLeft(item: QueuedReport): Step[] {
+  if (item.discarded) return [{ kind: 'cancelPhotos' }];
   const { delivered } = item;
   const photoSteps = item.photos
     .filter(({ attached, refusal }) => !attached && !refusal)
@@ -109,6 +112,10 @@ export function nextDueAt(item: QueuedReport, now: number): number {
   return Math.min(fixWindowEnds, ...stepsLeft(item).map((step) => dueAt(item, step)));
 }
 
+export function hasFailed(item: QueuedReport): boolean {
+  return [item, ...item.photos].some(({ failures }) => failures > 0);
+}
+
 export function isOnServer({ delivered, photos }: QueuedReport): boolean {
   return delivered !== null && photos.every(({ attached }) => attached);
 }
@@ -128,6 +135,22 @@ export function withConfirmedPhotos(item: QueuedReport, report: Report): QueuedR
     ...item,
     photos: item.photos.map((photo) => (listed.has(photo.fileRef) ? { ...photo, ...UNTRIED, attached: true } : photo)),
   };
+}
+
+/** The item once the server is known to have it. After a lost reply that is the first attempt, which lacks a later fix. */
+export function withDelivery(item: QueuedReport, report: Report, location = item.location): QueuedReport {
+  const hasLocation =
+    report.lat === location?.lat && report.lon === location.lon && report.accuracyM === location.accuracyM;
+  const locationAt = location && (hasLocation || location.source !== 'gps') ? location.at : null;
+  const delivered = { reportId: report.id, expectedPhotos: report.expectedPhotos, locationAt };
+  return withConfirmedPhotos({ ...item, ...UNTRIED, delivered }, report);
+}
+
+/** What is left of a discarded report: nothing, unless the server may be waiting for its photos. */
+export function discarded(item: QueuedReport): QueuedReport | null {
+  if (item.photos.length === 0 && !item.discarded) return null;
+  const emptied = { text: '', photos: [], location: null, locationNote: '', wantsFixUntil: 0 };
+  return { ...item, ...UNTRIED, ...emptied, discarded: true };
 }
 
 export function backedOff({ failures }: Attempts, now: number): Pick<Attempts, 'failures' | 'retryAt'> {

@@ -3,11 +3,12 @@ import { inBackground } from '@/utils/inBackground';
 import type { Unsubscribe } from '@/utils/signal';
 import { inForeground } from '../device/foreground';
 import { onNetworkChange } from '../device/network';
-import { rememberReport } from '../reports/reportCache';
 import { connection } from '../websocket/realtime';
 import { setBackgroundSending } from './backgroundSending';
 import { isOnServer } from './item';
 import type { Outbox } from './outbox';
+import { showDelivered } from './showDelivered';
+import { watchServer } from './watchServer';
 
 /** Sends whenever there is reason to think that it will work, and shows the screens what the server confirms. */
 export function keepSending(outbox: Outbox, queryClient: QueryClient): Unsubscribe {
@@ -17,7 +18,8 @@ export function keepSending(outbox: Outbox, queryClient: QueryClient): Unsubscri
     connection.subscribe((state) => sendIf(state === 'online' || state === 'polling')),
     onNetworkChange(sendIf),
     inForeground.subscribe(sendIf),
-    outbox.onConfirmed((report) => rememberReport(queryClient, report)),
+    showDelivered(outbox, queryClient),
+    watchServer(outbox, queryClient),
     outbox.items.subscribe((items = []) => {
       const waiting = items.some((item) => !isOnServer(item));
       if (waiting !== registered) inBackground(setBackgroundSending((registered = waiting)));

@@ -1,3 +1,4 @@
+import { allPages } from '@campus/domain/contract/pages';
 import { isBlank } from '@campus/domain/rules/text';
 import type { ReportDetail } from '@campus/domain/schemas/report';
 import type { Api } from '../api/client';
@@ -8,6 +9,7 @@ import {
   expectedPhotos,
   UNTRIED,
   withConfirmedPhotos,
+  withDelivery,
   withPhoto,
   type QueuedReport,
   type Step,
@@ -49,13 +51,17 @@ async function create(sent: QueuedReport, context: StepContext): Promise<Outcome
     },
   });
   if (report.clientId !== clientId) throw new Error('The reply is about another report.');
+  return { report, change: (item) => withDelivery(item, report, location) };
+}
 
-  // After a lost reply this is the first attempt's report, which lacks a fix that came since.
-  const hasLocation =
-    report.lat === location?.lat && report.lon === location.lon && report.accuracyM === location.accuracyM;
-  const locationAt = location && (hasLocation || location.source !== 'gps') ? location.at : null;
-  const delivered = { reportId: report.id, expectedPhotos: report.expectedPhotos, locationAt };
-  return { report, change: (item) => withConfirmedPhotos({ ...item, ...UNTRIED, delivered }, report) };
+/** Tells the server, if a discarded report got through unconfirmed, to expect no more photos. */
+async function cancelPhotos({ orgId, clientId }: QueuedReport, { api, userId: asUser }: StepContext): Promise<Outcome> {
+  const own = await allPages((page) =>
+    api('listReports', { asUser, params: { id: orgId }, query: { ...page, scope: 'mine' } }),
+  );
+  const id = own.find((report) => report.clientId === clientId)?.id;
+  const report = id ? await api('amendReport', { asUser, params: { id }, body: { expectedPhotos: 0 } }) : undefined;
+  return { report, change: () => null };
 }
 
 async function amend(sent: QueuedReport, reportId: string, context: StepContext): Promise<Outcome> {
@@ -90,6 +96,7 @@ async function attempt(
     const { fileRef } = await api('uploadPhoto', { asUser, params: { id: item.orgId }, file: part, onProgress });
     return { change: (current) => withPhoto(current, step.photo.name, { fileRef }) };
   }
+  if (step.kind === 'cancelPhotos') return cancelPhotos(item, context);
   if (!item.delivered) return create(item, context);
   const id = item.delivered.reportId;
   if (step.kind !== 'attach') return amend(item, id, context);
@@ -112,6 +119,7 @@ function afterFailure(item: QueuedReport, step: Step, error: unknown, now: numbe
 
   // A 401 is no verdict on the report: it waits for its writer to sign in again.
   const final = error instanceof UnusablePhoto || (error instanceof Refused && error.code !== 'no_session');
+  if (final && step.kind === 'cancelPhotos') return null;
   const change = final
     ? { refusal: { code: error instanceof Refused ? error.code : 'bad_photo', message: error.message } }
     : backedOff(photo ?? item, now);

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { exclusive } from '../storage/exclusive';
 import { keyValue } from '../storage/keyValue';
 import { accountRecords, type Records } from '../storage/records';
 import { currentSession } from './credentials';
@@ -11,6 +12,8 @@ const preferencesSchema = z.object({
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 
+export const DEFAULT_PREFERENCES = preferencesSchema.parse({});
+
 const ID = 'current';
 
 function records(): Records<Preferences> | undefined {
@@ -19,9 +22,13 @@ function records(): Records<Preferences> | undefined {
 }
 
 export async function readPreferences(): Promise<Preferences> {
-  return (await records()?.get(ID)) ?? preferencesSchema.parse({});
+  return (await records()?.get(ID)) ?? DEFAULT_PREFERENCES;
 }
 
-export async function writePreferences(preferences: Preferences): Promise<void> {
-  await records()?.set(ID, preferences);
+/** Changes only what is named, so that defaults shown after a failed read replace nothing. */
+export function writePreferences(change: Partial<Preferences>): Promise<void> {
+  const own = records();
+  return exclusive('preferences', async () => {
+    await own?.set(ID, { ...((await own.get(ID)) ?? DEFAULT_PREFERENCES), ...change });
+  });
 }

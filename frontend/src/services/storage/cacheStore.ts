@@ -1,12 +1,15 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { cacheOn } from './cacheOn';
 import type { CacheStore } from './types';
 
 // Files, because AsyncStorage is small on Android and belongs to unsent reports.
 // In documents, because the report form needs its categories after the system purges caches.
 const folder = (): Directory => new Directory(Paths.document, 'server-cache');
 const fileOf = (key: string): File => new File(folder(), key.replace(/[^\w-]/g, '.'));
+const discard = (entry: () => File | Directory): Promise<void> =>
+  Promise.resolve().then(() => (entry().exists ? entry().delete() : undefined));
 
-export const cacheStore: CacheStore = {
+export const cacheStore: CacheStore = cacheOn({
   get: async (key) => (fileOf(key).exists ? await fileOf(key).text() : null),
   set: async (key, value) => {
     folder().create({ idempotent: true });
@@ -14,5 +17,6 @@ export const cacheStore: CacheStore = {
     partial.write(value);
     await partial.move(fileOf(key), { overwrite: true });
   },
-  clear: () => Promise.resolve().then(() => (folder().exists ? folder().delete() : undefined)),
-};
+  remove: (key) => discard(() => fileOf(key)),
+  clear: () => discard(folder),
+});

@@ -1,10 +1,5 @@
-import { clear, createStore, get, set } from 'idb-keyval';
+import { browserDatabase } from './browserDatabase';
+import { cacheOn } from './cacheOn';
 import type { CacheStore } from './types';
 
-const store = createStore('campus-safety-cache', 'cache');
-
-export const cacheStore: CacheStore = {
-  get: async (key) => (await get<string>(key, store)) ?? null,
-  set: (key, value) => set(key, value, store),
-  clear: () => clear(store),
-};
+export const cacheStore: CacheStore = cacheOn(browserDatabase('campus-safety-cache', 'cache'));

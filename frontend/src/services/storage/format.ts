@@ -1,3 +1,4 @@
+import { goOnUnsaved } from './failures';
 import type { KeyValueStore } from './types';
 
 type Migration = (store: KeyValueStore) => Promise<void>;
@@ -12,7 +13,7 @@ export const DEVICE_FORMAT = MIGRATIONS.length + 1;
 export async function upgradeStorage(store: KeyValueStore, migrations = MIGRATIONS): Promise<void> {
   const newest = migrations.length + 1;
   const stored = await store.get(FORMAT_KEY);
-  if (stored === null) return store.set(FORMAT_KEY, String(newest));
+  if (stored === null) return store.set(FORMAT_KEY, String(newest)).catch(goOnUnsaved);
 
   let format = Number(stored);
   if (format > newest)

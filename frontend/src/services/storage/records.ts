@@ -41,6 +41,15 @@ export function accountRecords<Value>(
   };
 }
 
+export async function everyAccountsRecords<Value>(
+  store: KeyValueStore,
+  kind: string,
+  schema: z.ZodType<Value>,
+): Promise<Value[]> {
+  const userIds = new Set((await keysUnder(store, 'account/')).flatMap((key) => key.split('/')[1] ?? []));
+  return (await Promise.all([...userIds].map((userId) => accountRecords(store, userId, kind, schema).all()))).flat();
+}
+
 export async function eraseAccountRecords(store: KeyValueStore, userId: string): Promise<void> {
   await Promise.all((await keysUnder(store, accountPrefix(userId))).map(store.remove));
 }

@@ -1,10 +1,12 @@
-export interface KeyValueStore {
-  get: (key: string) => Promise<string | null>;
+export interface Disk<Value> {
+  get: (key: string) => Promise<Value | null>;
   /** Resolves once the value is stored, and rejects if it could not be. */
-  set: (key: string, value: string) => Promise<void>;
+  set: (key: string, value: Value) => Promise<void>;
   remove: (key: string) => Promise<void>;
-  keys: () => Promise<readonly string[]>;
+  keys?: () => Promise<readonly string[]>;
 }
+
+export type KeyValueStore = Required<Disk<string>>;
 
 export type Vault = Omit<KeyValueStore, 'keys'>;
 

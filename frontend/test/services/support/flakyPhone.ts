@@ -5,6 +5,7 @@ import { createApi } from '@/services/api/client';
 import { UnusablePhoto } from '@/services/media/types';
 import { createOutbox } from '@/services/outbox/outbox';
 import { createTurns } from '@/services/storage/turns';
+import { withMemory } from '@/services/storage/withMemory';
 
 const json = (status, code) => [status, 'application/json', JSON.stringify({ error: { code, message: code } })];
 const CANNED = {
@@ -57,6 +58,15 @@ export async function createFlakyPhone(serverUrl, session) {
         phone.relaunch();
         return frozen;
       });
+    const failing =
+      (work) =>
+      (...args) =>
+        phone.diskFaults.shift() ? Promise.reject(new Error('The disk failed.')) : work(...args);
+    const after = (ms, run) => {
+      const timer = { at: phone.time + ms, run };
+      timers.add(timer);
+      return () => timers.delete(timer);
+    };
     self.outbox = createOutbox({
       userId: session.user.id,
       now: () => phone.time,
@@ -67,12 +77,15 @@ export async function createFlakyPhone(serverUrl, session) {
           onSessionRefused: () => phone.relaunch(),
         }),
       ),
-      store: {
-        get: whileAlive((key) => disk.get(key) ?? null),
-        keys: whileAlive(() => [...disk.keys()]),
-        set: writing((key, value) => disk.set(key, value)),
-        remove: writing((key) => disk.delete(key)),
-      },
+      store: withMemory(
+        {
+          get: failing(whileAlive((key) => disk.get(key) ?? null)),
+          keys: failing(whileAlive(() => [...disk.keys()])),
+          set: failing(writing((key, value) => disk.set(key, value))),
+          remove: failing(writing((key) => disk.delete(key))),
+        },
+        { assumeMissing: 'ifLikely', after },
+      ),
       photos: {
         remove: whileAlive((name) => files.delete(name)),
         prepare: whileAlive((name) => {
@@ -84,11 +97,7 @@ export async function createFlakyPhone(serverUrl, session) {
         self.working++;
         return self.turns(name, work).finally(() => self.working--);
       },
-      after: (ms, run) => {
-        const timer = { at: phone.time + ms, run };
-        timers.add(timer);
-        return () => timers.delete(timer);
-      },
+      after,
     });
     life = self;
     void self.outbox.sendNow();
@@ -103,6 +112,8 @@ export async function createFlakyPhone(serverUrl, session) {
     /** What befalls each coming request. */
     faults: [],
     writesUntilKill: [],
+    /** Whether each coming read or write fails. */
+    diskFaults: [],
     get outbox() {
       return life.outbox;
     },
