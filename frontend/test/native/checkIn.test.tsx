@@ -13,6 +13,7 @@ import { CheckInScreen } from '@/screens/checkin/CheckInScreen';
 import { contactRecords } from '@/services/checkin/contacts';
 import { readHistory } from '@/services/checkin/history';
 import { sendCheckIn } from '@/services/checkin/sendCheckIn';
+import { openDrafts } from '@/services/drafts/formDrafts';
 import { connection } from '@/services/websocket/realtime';
 
 jest.mock('expo-mail-composer', () => ({ isAvailableAsync: jest.fn(), composeAsync: jest.fn() }));
@@ -88,6 +89,7 @@ beforeEach(async () => {
 const patiently = { timeout: 20_000 };
 
 async function openScreen() {
+  await openDrafts('riley');
   await contactRecords('riley').set(mum.id, mum);
   const client = new QueryClient({
     defaultOptions: { queries: { gcTime: Infinity }, mutations: { gcTime: Infinity } },

@@ -3,14 +3,15 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { Image } from 'expo-image';
+import { AccountContext } from '@/hooks/account/useAccount';
 import { OrgContext } from '@/hooks/organizations/useOrgs';
 import { Thread } from '@/screens/thread/Thread';
 import { api } from '@/services/api/api';
 import { NetworkFailure } from '@/services/api/failures';
 import { createQueryClient } from '@/services/api/serverCache';
 import { inForeground } from '@/services/device/foreground';
+import { formDrafts, openDrafts } from '@/services/drafts/formDrafts';
 import { refresh } from '@/services/reports/reportCache';
-import { replyDrafts } from '@/services/reports/replies';
 import { currentSession } from '@/services/session/credentials';
 import { followSessions } from '@/services/session/lifecycle';
 
@@ -18,9 +19,11 @@ jest.mock('@/services/api/api', () => ({ api: jest.fn() }));
 jest.mock('@/services/media/photoFiles', () => ({ photoFiles: () => ({ erase: async () => undefined }) }));
 jest.mock('expo-file-system', () => require('./support/memoryFileSystem'));
 jest.mock('expo-location', () => ({ hasStartedLocationUpdatesAsync: async () => false }));
-jest.mock('@/services/live/deviceLive', () => ({ goLive: () => () => {} }));
+jest.mock('@/services/live/deviceLive', () => ({ goLive: () => () => {}, running: { subscribe: () => () => {} } }));
 jest.mock('expo-task-manager', () => ({}));
-jest.mock('@/services/notifications/notifier', () => ({ notifier: { cancelAll: async () => {} } }));
+jest.mock('@/services/notifications/notifier', () => ({
+  notifier: { cancelAll: async () => {}, cancel: async () => {} },
+}));
 jest.mock('@/components/photos/CameraModal', () => ({ CameraModal: () => null }));
 jest.mock('@/components/map/CampusMap', () => ({ CampusMap: () => null }));
 jest.mock('@react-navigation/native', () => ({
@@ -83,11 +86,13 @@ afterEach(() => {
 async function showThread() {
   render(
     <QueryClientProvider client={client}>
-      <OrgContext value={org}>
-        <NavigationContainer>
-          <Thread reportId={report.id} side="desk" />
-        </NavigationContainer>
-      </OrgContext>
+      <AccountContext value={currentSession.getState()}>
+        <OrgContext value={org}>
+          <NavigationContainer>
+            <Thread reportId={report.id} side="desk" />
+          </NavigationContainer>
+        </OrgContext>
+      </AccountContext>
     </QueryClientProvider>,
   );
   await screen.findByText(report.text, {}, { timeout: 30_000 });
@@ -106,11 +111,12 @@ test('a report is marked seen only once the app is in the foreground', async () 
   await showThread();
   expect(callsTo('markReportSeen')).toEqual([]);
   await act(async () => inForeground.setState(true));
-  expect(callsTo('markReportSeen')[0][1].body).toEqual({ fromDesk: true });
+  expect(callsTo('markReportSeen')[0][1].body).toEqual({ fromDesk: true, upTo: expect.any(String) });
 });
 
 test('an unanswered message keeps its text and its clientId, until sign-out', async () => {
   const stopFollowing = followSessions();
+  await openDrafts('dana');
   await showThread();
   fireEvent.changeText(screen.getByLabelText('Message'), 'Stay there');
   for (const tries of [1, 2]) {
@@ -122,7 +128,7 @@ test('an unanswered message keeps its text and its clientId, until sign-out', as
   expect(second).toEqual(first);
   expect(first).toMatchObject({ text: 'Stay there', clientId: expect.any(String) });
   act(() => currentSession.setState(null));
-  expect(replyDrafts.getState()).toEqual({});
+  expect(formDrafts.getState()).toEqual({});
   stopFollowing();
 });
 

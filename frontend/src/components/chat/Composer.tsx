@@ -13,7 +13,7 @@ import { Row, Stack } from '../common/Layout';
 
 interface Props {
   text: string;
-  photoUri: string | undefined;
+  photo: { uri: string | undefined } | undefined;
   busy: boolean;
   problem: string | undefined;
   onType: (text: string) => void;
@@ -23,19 +23,22 @@ interface Props {
   onSend: () => void;
 }
 
+/** Safari ends a composition before it sends the Enter that ended it, so only this code marks that key. */
+const INPUT_METHOD_KEY = 229;
+
 const TOO_LONG = `A message can be at most ${LIMITS.messageText.toLocaleString('en')} characters.`;
 
-export function Composer({ text, photoUri, busy, problem, ...on }: Props): ReactElement {
+export function Composer({ text, photo, busy, problem, ...on }: Props): ReactElement {
   const { brand } = useColors();
   const atDesk = useIsDeskSize();
   const tooLong = textLength(text) > LIMITS.messageText;
-  const sendable = hasContent(text, photoUri ? 1 : 0) && !tooLong;
+  const sendable = hasContent(text, photo ? 1 : 0) && !tooLong;
   // A browser's box does not grow with its text, as a phone's does.
   const rows = text.includes('\n') || text.length > (atDesk ? 60 : 18) ? 3 : 1;
 
   function sendOnEnter(event: TextInputKeyPressEvent): void {
-    const { key, shiftKey, isComposing } = event.nativeEvent as Partial<KeyboardEvent>;
-    if (key !== 'Enter' || shiftKey || isComposing) return;
+    const { key, shiftKey, isComposing, keyCode } = event.nativeEvent as Partial<KeyboardEvent>;
+    if (key !== 'Enter' || shiftKey || isComposing || keyCode === INPUT_METHOD_KEY) return;
     event.preventDefault();
     if (sendable) on.onSend();
   }
@@ -43,9 +46,9 @@ export function Composer({ text, photoUri, busy, problem, ...on }: Props): React
   return (
     <Stack gap="sm" style={styles.composer}>
       {problem && <Callout tone="danger" icon="error-outline" text={problem} />}
-      {photoUri && (
+      {photo && (
         <Row>
-          <Image source={photoUri} accessibilityLabel="Photo to send" cachePolicy="none" style={styles.photo} />
+          <Image source={photo.uri} accessibilityLabel="Photo to send" cachePolicy="none" style={styles.photo} />
           <Button label="Remove photo" icon="close" size="small" variant="bare" onPress={on.onRemovePhoto} />
         </Row>
       )}

@@ -17,10 +17,11 @@ interface Props {
   side: Side;
   now: number;
   selected?: boolean;
+  replyNotSent?: boolean;
   onPress: () => void;
 }
 
-export function ReportCard({ report, side, now, selected, onPress }: Props): ReactElement {
+export function ReportCard({ report, side, now, selected, replyNotSent, onPress }: Props): ReactElement {
   const { text, photos, destination } = report;
   const waitedMs = now - Date.parse(report.createdAt);
   const place = placeName(report);
@@ -46,6 +47,7 @@ export function ReportCard({ report, side, now, selected, onPress }: Props): Rea
         {(side === 'desk' ? report.unreadByStaff : report.unreadByReporter) && (
           <Fact icon="mark-chat-unread" text="Unread" tone="brand" />
         )}
+        {replyNotSent && <Fact icon="error-outline" text="Reply not sent" tone="danger" />}
         {waitedOffline(report) && <Fact icon="history" text={`Written ${formatAge(report.writtenAt, now)}`} />}
         <Fact icon={destination === 'security' ? 'shield' : 'build'} text={DESK_NAMES[destination]} />
         {place !== '' && <Fact icon="place" text={place} />}

@@ -1,8 +1,8 @@
-import { checkInText, type CheckInChannel, type CheckInKind } from '@campus/domain/rules/checkInMessage';
+import { checkInText, type CheckInChannel } from '@campus/domain/rules/checkInMessage';
 import { LIMITS } from '@campus/domain/rules/limits';
 import { typedText } from '@campus/domain/schemas/common';
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { ChannelBar } from '@/components/checkin/ChannelBar';
 import { ShareResultSheet } from '@/components/checkin/ShareResultSheet';
@@ -29,6 +29,7 @@ import { useDeviceNow } from '@/hooks/device/useNow';
 import { useOrg } from '@/hooks/organizations/useOrgs';
 import { radius, space } from '@/theme';
 import { CheckInHistory } from './CheckInHistory';
+import { useCheckInDraft } from './useCheckInDraft';
 
 const STATUSES = [
   { value: 'ok', label: 'OK', icon: 'check-circle', tone: 'safe' },
@@ -41,9 +42,7 @@ export function CheckInScreen(): ReactElement {
   const navigation = useNavigation();
   const org = useOrg();
   const now = useDeviceNow();
-  const [kind, setKind] = useState<CheckInKind>('ok');
-  const [note, setNote] = useState('');
-  const [leftOut, setLeftOut] = useState<string[]>([]);
+  const { kind, note, leftOut, edit, markSent } = useCheckInDraft();
   const contacts = useContacts().data ?? [];
   const { position, access, ask } = useCheckInPosition();
   const campus = useCampusMap();
@@ -53,7 +52,11 @@ export function CheckInScreen(): ReactElement {
 
   const sendBy = (channel: CheckInChannel): void => {
     Keyboard.dismiss();
-    send.mutate({ kind, note, position, channel, contacts: contacts.filter(({ id }) => !leftOut.includes(id)) });
+    const chosen = contacts.filter(({ id }) => !leftOut.includes(id));
+    send.mutate(
+      { kind, note, position, channel, contacts: chosen },
+      { onSuccess: ({ outcome }) => outcome !== 'cancelled' && markSent() },
+    );
   };
 
   return (
@@ -74,7 +77,7 @@ export function CheckInScreen(): ReactElement {
         </>
       }
     >
-      <Choices label="Status" options={STATUSES} value={kind} onChange={setKind} />
+      <Choices label="Status" options={STATUSES} value={kind} onChange={(kind) => edit({ kind })} />
       {kind === 'help' && (
         <Callout tone="danger" icon="shield" text="A check-in does not reach campus security.">
           <Button
@@ -91,7 +94,7 @@ export function CheckInScreen(): ReactElement {
         label="Note (optional)"
         multiline
         value={note}
-        onChangeText={setNote}
+        onChangeText={(note) => edit({ note })}
         limit={LIMITS.checkInNote}
         error={noteError}
       />
@@ -101,7 +104,8 @@ export function CheckInScreen(): ReactElement {
         <Row wrap>
           {contacts.map(({ id, name }) => {
             const chosen = !leftOut.includes(id);
-            const toggle = (): void => setLeftOut(chosen ? [...leftOut, id] : leftOut.filter((other) => other !== id));
+            const toggle = (): void =>
+              edit({ leftOut: chosen ? [...leftOut, id] : leftOut.filter((other) => other !== id) });
             return (
               <Chip
                 key={id}

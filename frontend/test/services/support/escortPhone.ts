@@ -119,7 +119,8 @@ function installSystem(live) {
   };
   for (const [name, exports] of Object.entries(modules)) vi.doMock(name, () => exports);
   if (live) vi.doUnmock('@/services/live/deviceLive');
-  else vi.doMock('@/services/live/deviceLive', () => ({ goLive: () => () => {} }));
+  else
+    vi.doMock('@/services/live/deviceLive', () => ({ goLive: () => () => {}, running: { subscribe: () => () => {} } }));
 }
 
 /**

@@ -1,15 +1,17 @@
 import { LIMITS } from '@campus/domain/rules/limits';
+import { DAY } from '@campus/domain/rules/time';
 import { phoneSchema } from '@campus/domain/schemas/common';
 import { newOrganization } from '@campus/domain/schemas/organization';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 import { Button } from '@/components/common/Button';
 import { Callout, ErrorCallout } from '@/components/common/Callout';
 import { Card } from '@/components/common/Card';
 import { FormField } from '@/components/common/Field';
 import { SwitchRow } from '@/components/common/ListRow';
+import { DraftNote } from '@/components/drafts/DraftNote';
+import { useDraftForm } from '@/hooks/drafts/useDraftForm';
 import { useChangeOrg } from '@/hooks/organizations/useAdmin';
 import { useOrg } from '@/hooks/organizations/useOrgs';
 
@@ -18,6 +20,11 @@ const phoneOrNone = z
   .transform((text) => text.trim() || null)
   .pipe(phoneSchema.nullable());
 const detailsForm = newOrganization.extend({ securityPhone: phoneOrNone, emergencyPhone: phoneOrNone });
+
+/** An untouched field is left out, since a colleague may have changed it a moment ago. */
+function onlyEdited<Details extends object>(details: Details, edited: string[]): Partial<Details> {
+  return Object.fromEntries(Object.entries(details).filter(([name]) => edited.includes(name))) as Partial<Details>;
+}
 
 function HiddenNames(): ReactElement {
   const { allowAnonymous } = useOrg();
@@ -36,23 +43,26 @@ function HiddenNames(): ReactElement {
 }
 
 export function OrgDetails(): ReactElement {
-  const { name, securityPhone, emergencyPhone } = useOrg();
+  const { id: orgId, name, securityPhone, emergencyPhone } = useOrg();
   const change = useChangeOrg();
-  const { control, handleSubmit, reset, getValues, formState } = useForm({
+  const { form, edited, leftAt, discard } = useDraftForm({
+    key: `organization/${orgId}`,
+    keepMs: DAY,
+    needs: { orgId, right: 'admin' },
     resolver: zodResolver(detailsForm),
-    values: { name, securityPhone: securityPhone ?? '', emergencyPhone: emergencyPhone ?? '' },
-    // Another admin's change must not wipe what is being typed.
-    resetOptions: { keepDirtyValues: true },
+    saved: { name, securityPhone: securityPhone ?? '', emergencyPhone: emergencyPhone ?? '' },
   });
-  const { isDirty, dirtyFields } = formState;
-  const save = handleSubmit((details) =>
-    change.mutate(details, { onSuccess: () => reset(getValues(), { keepDirtyValues: false }) }),
-  );
-  const edited = isDirty && Object.keys(dirtyFields).length > 0;
+  const { control, handleSubmit, getValues } = form;
+  const save = handleSubmit((details) => {
+    const submitted = JSON.stringify(getValues());
+    const discardUnlessTypedOn = (): unknown => JSON.stringify(getValues()) === submitted && discard();
+    return change.mutateAsync(onlyEdited(details, edited)).then(discardUnlessTypedOn, () => undefined);
+  });
 
   return (
     <>
       <Card>
+        <DraftNote leftAt={leftAt} onDiscard={discard} />
         <FormField control={control} name="name" label="Organization name" limit={LIMITS.orgName} />
         <FormField
           control={control}
@@ -69,7 +79,7 @@ export function OrgDetails(): ReactElement {
           hint="Such as 911 or 112."
         />
         <ErrorCallout error={change.error} />
-        {change.isSuccess && !edited && <Callout tone="safe" icon="check" text="Saved." />}
+        {change.isSuccess && edited.length === 0 && <Callout tone="safe" icon="check" text="Saved." />}
         <Button label="Save details" busy={change.isPending} onPress={() => void save()} />
       </Card>
       <HiddenNames />

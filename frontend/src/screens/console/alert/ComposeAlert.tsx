@@ -11,6 +11,7 @@ import { Card } from '@/components/common/Card';
 import { Choices } from '@/components/common/Chip';
 import { FormField } from '@/components/common/Field';
 import { SectionLabel } from '@/components/common/ListRow';
+import { DraftNote } from '@/components/drafts/DraftNote';
 import { useAlertClock, useRecentAlerts } from '@/hooks/alerts/useAlerts';
 import { useOrg } from '@/hooks/organizations/useOrgs';
 import { COLUMN_WIDTH, space } from '@/theme';
@@ -27,7 +28,7 @@ const SEVERITIES = severitySchema.options.map((value) => ({
 }));
 
 function Composer({ now }: { now: number }): ReactElement {
-  const { form, clientIdFor, clear } = useAlertDraft();
+  const { form, clientIdFor, leftAt, discard } = useAlertDraft();
   const { control, handleSubmit, setValue, watch, trigger, formState } = form;
   const [review, setReview] = useState<{ alert: AlertForm; clientId: string } | null>(null);
   const [sentTitle, setSentTitle] = useState<string | null>(null);
@@ -42,6 +43,7 @@ function Composer({ now }: { now: number }): ReactElement {
   return (
     <Card>
       <AppText variant="subtitle">Compose Alert</AppText>
+      <DraftNote leftAt={leftAt} onDiscard={discard} />
       <Choices
         label="Severity"
         options={SEVERITIES}
@@ -75,7 +77,7 @@ function Composer({ now }: { now: number }): ReactElement {
           onSent={() => {
             setSentTitle(review.alert.title);
             setReview(null);
-            clear();
+            discard();
           }}
         />
       )}

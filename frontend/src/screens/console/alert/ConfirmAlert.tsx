@@ -35,7 +35,8 @@ export function ConfirmAlert({ alert, clientId, onSent, onClose }: Props): React
   const confirm = (): void => {
     const now = serverClock.now();
     const expiresAt = new Date(expiryOf(alert, now) ?? now).toISOString();
-    send.mutate({ title, body, severity, expiresAt, clientId }, { onSuccess: onSent });
+    // The draft must go even if an alarm has taken this sheet off the screen.
+    send.mutateAsync({ title, body, severity, expiresAt, clientId }).then(onSent, () => undefined);
   };
 
   return (

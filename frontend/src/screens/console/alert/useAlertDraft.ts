@@ -1,44 +1,42 @@
+import { lifeMs } from '@campus/domain/rules/alertLife';
+import { DAY } from '@campus/domain/rules/time';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
-import { useAccount } from '@/hooks/account/useAccount';
+import * as z from 'zod';
+import { useDraftForm, type DraftForm } from '@/hooks/drafts/useDraftForm';
 import { useOrg } from '@/hooks/organizations/useOrgs';
+import { dropDraft, readDraft, writeDraft } from '@/services/drafts/formDrafts';
 import { newClientId } from '@/utils/ids';
 import { alertForm, EMPTY_FORM, type AlertForm } from './alertForm';
 
-/** Outlive the form, because a dispatcher may have to turn to an alarm in mid-sentence. */
-const drafts = new Map<string, AlertForm>();
-const attempts = new Map<string, { content: string; clientId: string }>();
+const attemptSchema = z.object({ content: z.string(), clientId: z.string() });
 
-interface Draft {
-  form: UseFormReturn<AlertForm>;
+interface AlertDraft extends DraftForm<AlertForm, AlertForm> {
   /** The same for a retry, so that it makes no second alert, and new once the alert has been edited. */
   clientIdFor: (alert: AlertForm) => string;
-  clear: () => void;
 }
 
-export function useAlertDraft(): Draft {
-  const key = `${useAccount().user.id}/${useOrg().id}`;
-  const form = useForm({ resolver: zodResolver(alertForm), defaultValues: drafts.get(key) ?? EMPTY_FORM });
-  const { subscribe, reset } = form;
-  useEffect(
-    () => subscribe({ formState: { values: true }, callback: ({ values }) => drafts.set(key, values) }),
-    [subscribe, key],
-  );
+export function useAlertDraft(): AlertDraft {
+  const orgId = useOrg().id;
+  const needs = { orgId, right: 'security' } as const;
+  const resolver = zodResolver(alertForm);
+  const draft = useDraftForm({ key: `alert/${orgId}`, keepMs: DAY, needs, resolver, saved: EMPTY_FORM });
+  const key = `alertAttempt/${orgId}`;
 
   return {
-    form,
+    ...draft,
     clientIdFor: (alert) => {
+      // Once an unconfirmed alert would have expired, the same words are a new alert.
+      const slot = { key, schema: attemptSchema, keepMs: lifeMs(alert.amount, alert.unit) ?? 0, needs };
       const content = JSON.stringify(alert);
-      const last = attempts.get(key);
-      const attempt = last?.content === content ? last : { content, clientId: newClientId() };
-      attempts.set(key, attempt);
-      return attempt.clientId;
+      const last = readDraft(slot);
+      if (last?.content === content) return last.clientId;
+      const clientId = newClientId();
+      writeDraft(slot, { content, clientId });
+      return clientId;
     },
-    clear: () => {
-      reset(EMPTY_FORM);
-      drafts.delete(key);
-      attempts.delete(key);
+    discard: () => {
+      draft.discard();
+      dropDraft(key);
     },
   };
 }

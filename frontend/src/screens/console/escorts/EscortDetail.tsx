@@ -1,10 +1,9 @@
 import { LIMITS } from '@campus/domain/rules/limits';
-import { SECOND } from '@campus/domain/rules/time';
+import { DAY, SECOND } from '@campus/domain/rules/time';
 import { alarmClosure, type Escort } from '@campus/domain/schemas/escort';
 import type { Place } from '@campus/domain/schemas/place';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button, IconButton } from '@/components/common/Button';
@@ -15,6 +14,7 @@ import { Row } from '@/components/common/Layout';
 import { EscortBadges } from '@/components/escort/EscortBadges';
 import { EscortFacts } from '@/components/escort/EscortFacts';
 import { alarmReason } from '@/components/escort/wording';
+import { useDraftForm } from '@/hooks/drafts/useDraftForm';
 import { useAcknowledgeAlarm, useCloseAlarm } from '@/hooks/escorts/useEscortDesk';
 import { useServerNow } from '@/hooks/device/useNow';
 import { space } from '@/theme';
@@ -23,12 +23,24 @@ import { formatTime } from '@/utils/format';
 function AlarmCard({ escort, onClosed }: { escort: Escort; onClosed: () => void }): ReactElement | null {
   const acknowledge = useAcknowledgeAlarm();
   const close = useCloseAlarm(escort.id);
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(alarmClosure), defaultValues: { note: '' } });
+  const { form, discard } = useDraftForm({
+    key: `alarmNote/${escort.id}`,
+    keepMs: DAY,
+    needs: { orgId: escort.orgId, right: 'security' },
+    resolver: zodResolver(alarmClosure),
+    saved: { note: '' },
+  });
+  const { control, handleSubmit } = form;
   const { alarm } = escort;
   if (!alarm) return null;
 
   // Closing takes this card off the screen, so a callback given to `mutate` would never run.
-  const submit = handleSubmit((note) => close.mutateAsync(note).then(onClosed, () => undefined));
+  const submit = handleSubmit((note) =>
+    close
+      .mutateAsync(note)
+      .then(discard)
+      .then(onClosed, () => undefined),
+  );
   return (
     <Card tone="danger" style={styles.alarm}>
       <AppText variant="strong" tone="danger">{`${alarmReason(escort)} at ${formatTime(alarm.raisedAt)}`}</AppText>

@@ -7,6 +7,7 @@ import { Row } from '@/components/common/Layout';
 import { ConfirmSheet } from '@/components/common/Sheet';
 import { AppText } from '@/components/common/AppText';
 import { Field } from '@/components/common/Field';
+import { DraftNote } from '@/components/drafts/DraftNote';
 import { formatPoint } from '@/components/map/formatPoint';
 import { useRemovePlace, useSavePlace } from '@/hooks/places/usePlaces';
 import { usePosition } from '@/hooks/device/usePosition';
@@ -14,13 +15,14 @@ import { type PlaceDraft, readDraft } from './placeDraft';
 
 interface Props {
   draft: PlaceDraft;
+  leftAt: number | undefined;
   onChange: (draft: PlaceDraft) => void;
   onPositionTyped: (point: LatLon) => void;
   /** With what was done, if anything. */
   onClose: (outcome?: string) => void;
 }
 
-export function PlaceEditor({ draft, onChange, onPositionTyped, onClose }: Props): ReactElement {
+export function PlaceEditor({ draft, leftAt, onChange, onPositionTyped, onClose }: Props): ReactElement {
   const { place } = draft;
   const save = useSavePlace(place?.id);
   const remove = useRemovePlace();
@@ -43,6 +45,7 @@ export function PlaceEditor({ draft, onChange, onPositionTyped, onClose }: Props
   return (
     <Card>
       <AppText variant="subtitle">{place ? 'Edit place' : 'New place'}</AppText>
+      <DraftNote leftAt={leftAt} onDiscard={() => onClose()} />
       <Field
         label="Name"
         value={draft.name}

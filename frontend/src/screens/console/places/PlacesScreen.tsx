@@ -14,6 +14,7 @@ import { ImportCard } from './ImportCard';
 import { draftOf, type PlaceDraft, readDraft } from './placeDraft';
 import { PlaceEditor } from './PlaceEditor';
 import { PlacesOverview } from './PlacesOverview';
+import { usePlaceDraft } from './usePlaceDraft';
 
 type Task =
   | { kind: 'overview'; outcome?: string }
@@ -25,7 +26,9 @@ export function PlacesScreen(): ReactElement {
   const desk = useIsDeskSize();
   const goBack = useGoBack();
   const stored = useCampusMap();
-  const [task, setTask] = useState<Task>({ kind: 'overview' });
+  const { kept, leftAt, keep, drop } = usePlaceDraft(stored.places);
+  const [chosen, setTask] = useState<Task>();
+  const task: Task = chosen ?? (kept ? { kind: 'edit', draft: kept } : { kind: 'overview' });
   /** Where the map was last sent. Empty is the whole campus. */
   const [view, setView] = useState<{ focus: LatLon[]; key: number }>({ focus: [], key: 0 });
   const lookAt = (focus: LatLon[]): void => setView(({ key }) => ({ focus, key: key + 1 }));
@@ -39,8 +42,14 @@ export function PlacesScreen(): ReactElement {
     [incoming, stored.places],
   );
   const point = task.kind === 'edit' ? readDraft(task.draft).point : undefined;
-  const edit = (draft: PlaceDraft): void => setTask({ kind: 'edit', draft });
-  const close = (outcome?: string): void => setTask({ kind: 'overview', outcome });
+  const edit = (draft: PlaceDraft): void => {
+    setTask({ kind: 'edit', draft });
+    keep(draft);
+  };
+  const close = (outcome?: string): void => {
+    setTask({ kind: 'overview', outcome });
+    drop();
+  };
 
   const pick = (at: LatLon): void => {
     if (task.kind === 'edit') return edit({ ...task.draft, position: formatPoint(at) });
@@ -75,7 +84,13 @@ export function PlacesScreen(): ReactElement {
 
   const panel =
     task.kind === 'edit' ? (
-      <PlaceEditor draft={task.draft} onChange={edit} onPositionTyped={(typed) => lookAt([typed])} onClose={close} />
+      <PlaceEditor
+        draft={task.draft}
+        leftAt={leftAt}
+        onChange={edit}
+        onPositionTyped={(typed) => lookAt([typed])}
+        onClose={close}
+      />
     ) : task.kind === 'import' ? (
       <ImportCard document={task.document} preview={task.preview} onClose={close} />
     ) : (

@@ -11,6 +11,7 @@ import { ReportCard } from '@/components/reports/ReportCard';
 import { useCategories } from '@/hooks/organizations/useCategories';
 import { useServerNow } from '@/hooks/device/useNow';
 import { useOrg } from '@/hooks/organizations/useOrgs';
+import { useHasUnsentReply } from '@/hooks/reports/useReplying';
 import { useAnsweredAfterResolving, useQueue } from '@/hooks/reports/useReports';
 import { useShortcuts } from '@/hooks/device/useShortcuts';
 import { serverClock } from '@/services/device/deviceServerClock';
@@ -29,7 +30,17 @@ interface RowProps extends Pick<Props, 'onOpen'> {
 function TickingCard({ report, selected, onOpen }: RowProps): ReactElement {
   const countsSeconds = report.status === 'submitted' && serverClock.now() - Date.parse(report.createdAt) < MINUTE;
   const now = useServerNow(countsSeconds ? SECOND : 15 * SECOND);
-  return <ReportCard report={report} side="desk" now={now} selected={selected} onPress={() => onOpen(report.id)} />;
+  const replyNotSent = useHasUnsentReply(report, 'desk');
+  return (
+    <ReportCard
+      report={report}
+      side="desk"
+      now={now}
+      selected={selected}
+      replyNotSent={replyNotSent}
+      onPress={() => onOpen(report.id)}
+    />
+  );
 }
 
 const QueueRow = memo(TickingCard);
