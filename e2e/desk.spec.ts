@@ -133,7 +133,8 @@ test('one button leads through the statuses, and a closed report is read-only', 
   await button(desk, 'Acknowledge').dblclick();
   await expect(button(desk, 'Mark in progress')).toBeEnabled();
   await desk.keyboard.press('Alt+Enter');
-  for (const name of ['Mark resolved', 'Reopen', 'Mark resolved', 'Close report']) await button(desk, name).click();
+  for (const name of ['Mark resolved', 'Reopen', 'Mark resolved', 'Close report', 'Close for good'])
+    await button(desk, name).click();
   await expect(desk.getByText('This report is closed')).toBeVisible();
   await expect(messageBox(desk)).toHaveCount(0);
   await expect(messagesOf(desk).getByText('Dana Dispatcher set the status')).toHaveCount(6);

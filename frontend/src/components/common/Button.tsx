@@ -43,7 +43,8 @@ export function Button({
   const { ink, ground } = useLook(variant, tone);
   return (
     <Touchable
-      onPress={() => !busy && onPress()}
+      once
+      onPress={() => onPress()}
       disabled={disabled}
       aria-busy={busy}
       style={[styles.button, styles[size], ground, style]}

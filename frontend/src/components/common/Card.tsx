@@ -22,7 +22,7 @@ export function Card({ children, tone, raised, onPress, style }: Props): ReactEl
     style,
   ];
   return onPress ? (
-    <Touchable onPress={() => onPress()} style={look}>
+    <Touchable once onPress={() => onPress()} style={look}>
       {children}
     </Touchable>
   ) : (

@@ -36,6 +36,7 @@ export function Chip({
     <Touchable
       role={role}
       aria-checked={role === 'button' ? undefined : Boolean(selected)}
+      once={role === 'button'}
       onPress={() => onPress()}
       disabled={disabled}
       style={[styles.chip, selected && { backgroundColor: solid, borderColor: solid }]}

@@ -5,6 +5,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { radius, space, themedStyles, typography, useColors } from '@/theme';
 import { AppText } from './AppText';
 import { Row, Stack } from './Layout';
+import { isWorking, releasePress, takePress } from './pressGuard';
 
 interface Props extends TextInputProps {
   label: string;
@@ -17,7 +18,19 @@ interface Props extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-export function Field({ label, hideLabel, error, hint, limit, style, onFocus, onBlur, ...input }: Props): ReactElement {
+export function Field({
+  label,
+  hideLabel,
+  error,
+  hint,
+  limit,
+  style,
+  onFocus,
+  onBlur,
+  onChangeText,
+  onSubmitEditing,
+  ...input
+}: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const [focused, setFocused] = useState(false);
@@ -44,6 +57,17 @@ export function Field({ label, hideLabel, error, hint, limit, style, onFocus, on
           setFocused(false);
           onBlur?.(event);
         }}
+        onChangeText={(text) => {
+          releasePress();
+          onChangeText?.(text);
+        }}
+        onSubmitEditing={
+          onSubmitEditing &&
+          ((event) => {
+            // Like the form's button, Enter waits while that is busy.
+            if (!isWorking() && takePress({ repeats: false }, 'Enter')) onSubmitEditing(event);
+          })
+        }
         style={[
           styles.input,
           input.multiline && styles.multiline,

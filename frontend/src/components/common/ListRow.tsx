@@ -41,7 +41,7 @@ export function ListRow({ onPress, ...content }: Props): ReactElement {
       </View>
     );
   return (
-    <Touchable onPress={() => onPress()} style={styles.row}>
+    <Touchable once onPress={() => onPress()} style={styles.row}>
       <Content trailing={<Icon name="chevron-right" />} {...content} />
     </Touchable>
   );

@@ -6,12 +6,18 @@ import { AppText } from './AppText';
 import { Button, IconButton } from './Button';
 import { ErrorCallout } from './Callout';
 import { Row } from './Layout';
+import { useGuardedPress } from './useGuardedPress';
 
 interface Props {
   visible: boolean;
   title: string;
   onClose: () => void;
   children?: ReactNode;
+}
+
+function Backdrop({ onPress }: { onPress: () => void }): ReactElement {
+  const guarded = useGuardedPress({ onPress, repeats: false });
+  return <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} {...guarded} />;
 }
 
 /** Rises from the bottom on a phone, and stands in the middle on a desk. */
@@ -23,7 +29,7 @@ export function Sheet({ visible, title, onClose, children }: Props): ReactElemen
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, centered && styles.centered]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Backdrop onPress={onClose} />
         <View style={[styles.sheet, centered && styles.dialog, { paddingBottom: bottom }]}>
           {!centered && <View style={styles.grip} />}
           <Row style={styles.header}>

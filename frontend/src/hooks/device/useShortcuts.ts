@@ -1,10 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
+import { takePress } from '@/components/common/pressGuard';
+
+/** Moving through a list is the one thing done at speed. */
+const ARROWS = { repeats: true };
 
 /**
  * In a browser, runs the action for Alt plus a key, named by its `code`. Bare keys would let
- * typing into an unfocused box send replies.
+ * typing into an unfocused box send replies. A key struck twice acts once.
  */
 export function useShortcuts(actions: Record<string, (() => void) | undefined>): void {
   const active = useIsFocused() && Platform.OS === 'web';
@@ -16,7 +20,7 @@ export function useShortcuts(actions: Record<string, (() => void) | undefined>):
     if (typing || document.querySelector('[aria-modal]')) return;
     event.preventDefault();
     event.stopPropagation();
-    action();
+    if (takePress(event.code.startsWith('Arrow') ? ARROWS : { repeats: false }, event.code)) action();
   });
 
   useEffect(() => {

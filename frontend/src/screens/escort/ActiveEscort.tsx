@@ -12,6 +12,7 @@ import { ConfirmSheet } from '@/components/common/Sheet';
 import { Countdown } from '@/components/escort/Countdown';
 import { EmergencyHead } from '@/components/escort/EmergencyHead';
 import { destinationMarker } from '@/components/escort/markers';
+import { StartClearance } from '@/components/escort/StartClearance';
 import { destinationOf } from '@/components/escort/wording';
 import { CampusMap } from '@/components/map/CampusMap';
 import type { MapMarker } from '@/components/map/types';
@@ -70,6 +71,14 @@ export function ActiveEscort({ walk }: { walk: Walk }): ReactElement {
           style={styles.press}
         />
       </Row>
+      <StartClearance>
+        {!headline && (
+          <AppText variant="small" tone="muted" centered>
+            Help alarms security at once.
+          </AppText>
+        )}
+        <WalkPill walk={walk} />
+      </StartClearance>
     </>
   );
 
@@ -108,7 +117,6 @@ export function ActiveEscort({ walk }: { walk: Walk }): ReactElement {
         </View>
         <Stack gap="sm" style={styles.status}>
           <WalkProblem walk={walk} now={now} />
-          <WalkPill walk={walk} />
         </Stack>
       </ScrollView>
       <ConfirmSheet

@@ -12,6 +12,7 @@ import { ListRow, SectionLabel } from '@/components/common/ListRow';
 import { SettingsLink } from '@/components/common/PermissionCard';
 import { Screen } from '@/components/common/Screen';
 import { DurationStepper } from '@/components/escort/DurationStepper';
+import { StartClearance } from '@/components/escort/StartClearance';
 import { CampusMap } from '@/components/map/CampusMap';
 import { formatPoint } from '@/components/map/formatPoint';
 import { LocationPicker } from '@/components/map/LocationPicker';
@@ -57,7 +58,16 @@ export function EscortSetup(): ReactElement {
       title="Escort Me"
       subtitle="Security follows your walk until you are safe"
       onBack={goBack}
-      footer={<Button size="large" label={destination ? 'Continue' : 'Choose destination'} onPress={advance} />}
+      footer={
+        <>
+          <Button size="large" label={destination ? 'Continue' : 'Choose destination'} onPress={advance} />
+          <StartClearance>
+            <AppText variant="small" tone="muted" centered>
+              {`When time is up you are asked if you are safe. No answer in ${OVERDUE_GRACE_MS / MINUTE} minutes alarms security.`}
+            </AppText>
+          </StartClearance>
+        </>
+      }
     >
       {staffed === false && (
         <Callout
@@ -76,25 +86,15 @@ export function EscortSetup(): ReactElement {
           detail={destination ? 'Tap to change' : 'Search for a place, or drop a pin'}
           onPress={() => setStep('pick')}
         />
-        {destination && (
-          <CampusMap
-            campus={campus}
-            markers={markers}
-            interactive={false}
-            label="Map of your walk"
-            style={styles.map}
-          />
-        )}
       </Card>
       <Card>
         <SectionLabel>Expected time</SectionLabel>
         <DurationStepper minutes={minutes} onChange={setChosenMinutes} />
-        <AppText variant="small" tone="muted">
-          {fix && destination
-            ? `Suggested: ${suggested} min for ${Math.round(metresBetween(fix, destination)).toLocaleString('en')} m in a straight line. `
-            : ''}
-          {`When it runs out you are asked if you are safe. With no answer in ${OVERDUE_GRACE_MS / MINUTE} minutes, security is alarmed.`}
-        </AppText>
+        {fix && destination && (
+          <AppText variant="small" tone="muted">
+            {`Suggested: ${suggested} min for ${Math.round(metresBetween(fix, destination)).toLocaleString('en')} m in a straight line.`}
+          </AppText>
+        )}
       </Card>
       {isApproximate(fix?.accuracyM) && (
         <Callout
@@ -110,6 +110,9 @@ export function EscortSetup(): ReactElement {
         >
           {access === 'denied' && <SettingsLink />}
         </Callout>
+      )}
+      {destination && (
+        <CampusMap campus={campus} markers={markers} interactive={false} label="Map of your walk" style={styles.map} />
       )}
       <LocationPicker
         visible={step === 'pick'}
@@ -128,4 +131,4 @@ export function EscortSetup(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ map: { height: 140, borderRadius: radius.inner } });
+const styles = StyleSheet.create({ map: { height: 140, borderRadius: radius.card } });

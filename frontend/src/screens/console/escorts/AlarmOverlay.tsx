@@ -17,6 +17,7 @@ import { CampusMap } from '@/components/map/CampusMap';
 import { useCampusMap } from '@/hooks/places/useCampusMap';
 import { useWalk } from '@/hooks/escorts/useEscort';
 import { useAcknowledgeAlarm, useAlarms } from '@/hooks/escorts/useEscortDesk';
+import { useJustChanged } from '@/hooks/device/useJustChanged';
 import { useServerNow } from '@/hooks/device/useNow';
 import { useOrg, useOrgs } from '@/hooks/organizations/useOrgs';
 import { deskSound } from '@/services/device/deskSound';
@@ -26,13 +27,16 @@ import { COLUMN_WIDTH, radius, space, themedStyles } from '@/theme';
 import { countOf, formatSpan } from '@/utils/format';
 import { useOpenEscort } from './useOpenEscort';
 
+/** An alarm that takes another's place cannot be acknowledged for this long: a click on its way was meant for the other. */
+const READ_FIRST_MS = 1.5 * SECOND;
+
 interface Props {
   escort: Escort;
   others: number;
   onHide: () => void;
 }
 
-function Alarm({ escort, others, onHide }: Props): ReactElement {
+function Alarm({ escort, others, onHide, unread }: Props & { unread: boolean }): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const now = useServerNow(SECOND);
@@ -83,6 +87,7 @@ function Alarm({ escort, others, onHide }: Props): ReactElement {
               label="Acknowledge"
               tone="danger"
               size="large"
+              disabled={unread}
               busy={acknowledge.isPending}
               onPress={() => void acknowledge.mutateAsync(escort.id).then(respond, () => undefined)}
             />
@@ -94,6 +99,11 @@ function Alarm({ escort, others, onHide }: Props): ReactElement {
   );
 }
 
+function FirstAlarm(props: Props): ReactElement {
+  const { id } = props.escort;
+  return <Alarm key={id} {...props} unread={useJustChanged(id, READ_FIRST_MS)} />;
+}
+
 /** Covers every screen for as long as an alarm is unacknowledged, unless it is that of the officer who holds this device. */
 export function AlarmOverlay(): ReactElement | null {
   const { alarms, hide } = useAlarms();
@@ -102,7 +112,7 @@ export function AlarmOverlay(): ReactElement | null {
   if (!first) return null;
   return (
     <TopLayer label="Escort alarm">
-      <Alarm key={first.id} escort={first} others={others.length} onHide={hide} />
+      <FirstAlarm escort={first} others={others.length} onHide={hide} />
     </TopLayer>
   );
 }

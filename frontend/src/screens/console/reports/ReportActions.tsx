@@ -1,12 +1,15 @@
 import { otherDesk, DESK_NAMES } from '@campus/domain/rules/access';
-import { acceptsMessages, nextStatuses, type ReportStatus } from '@campus/domain/rules/status';
-import type { Report } from '@campus/domain/schemas/report';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { acceptsMessages, nextStatuses, STATUS_LABELS, type ReportStatus } from '@campus/domain/rules/status';
+import { SECOND } from '@campus/domain/rules/time';
+import type { Report, ReportDetail } from '@campus/domain/schemas/report';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { ErrorCallout } from '@/components/common/Callout';
 import { Row, Stack } from '@/components/common/Layout';
 import { ConfirmSheet } from '@/components/common/Sheet';
+import { useAccount } from '@/hooks/account/useAccount';
+import { useJustChanged } from '@/hooks/device/useJustChanged';
 import { useChangeStatus, useHandOver } from '@/hooks/reports/useReports';
 import { useShortcuts } from '@/hooks/device/useShortcuts';
 import { space } from '@/theme';
@@ -19,20 +22,18 @@ const ADVANCE_LABELS: Record<ReportStatus, string> = {
   closed: '',
 };
 
-const SETTLE_MS = 600;
+/** For this long after a colleague's change, a press was probably meant for the button that was there before. */
+const OVERTAKEN_MS = 3 * SECOND;
 
-/** The button's meaning changes with the status, so a double click, or one meant for the old status, must not count. */
-function useJustChanged(status: ReportStatus): boolean {
-  const [settled, setSettled] = useState(status);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(status), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, [status]);
-  return settled !== status;
+interface Question {
+  from: ReportStatus;
+  to: ReportStatus;
+  label: string;
+  text: string;
 }
 
 interface Props {
-  report: Report;
+  report: ReportDetail;
   leading: ReactNode;
   onHandedOver: (deskName: string) => void;
 }
@@ -40,18 +41,30 @@ interface Props {
 export function ReportActions({ report, leading, onHandedOver }: Props): ReactElement {
   const [handingTo, setHandingTo] = useState<Report['destination']>();
   const otherName = DESK_NAMES[handingTo ?? otherDesk(report.destination)];
-  const change = useChangeStatus(report);
+  const [question, setQuestion] = useState<Question>();
+  const change = useChangeStatus({ ...report, status: question?.from ?? report.status });
   const handOver = useHandOver(report, () => {
     setHandingTo(undefined);
     onHandedOver(otherName);
   });
-  const justChanged = useJustChanged(report.status);
+  const { displayName } = useAccount().user;
+  const latest = report.history.findLast(({ kind }) => kind === 'status');
+  const colleague = latest?.byName === displayName ? undefined : latest?.byName;
+  const overtaken = useJustChanged(latest?.id, OVERTAKEN_MS) && colleague !== undefined;
   const [next, back] = nextStatuses(report.status);
 
-  function set(status: ReportStatus | undefined): void {
-    if (status && !justChanged && !change.isPending) change.mutate(status);
+  function set(to: ReportStatus | undefined, label: string): void {
+    if (!to || change.isPending) return;
+    if (to !== 'closed' && !overtaken) return change.mutate(to);
+    const lines = [
+      colleague && `${colleague} ${overtaken ? 'has just set' : 'set'} this report to ${STATUS_LABELS[report.status]}.`,
+      to === 'closed' && 'A closed report takes no more messages, and cannot be reopened.',
+    ];
+    setQuestion({ from: report.status, to, label, text: lines.filter(Boolean).join(' ') });
   }
-  useShortcuts({ Enter: () => set(next) });
+  const advance = (): void => set(next, ADVANCE_LABELS[report.status]);
+  const dismiss = (): void => setQuestion(undefined);
+  useShortcuts({ Enter: advance });
 
   return (
     <Stack gap="sm" style={styles.actions}>
@@ -62,14 +75,11 @@ export function ReportActions({ report, leading, onHandedOver }: Props): ReactEl
             label={ADVANCE_LABELS[report.status]}
             size="small"
             busy={change.isPending}
-            disabled={justChanged}
-            onPress={() => set(next)}
+            onPress={advance}
             style={styles.next}
           />
         )}
-        {back && (
-          <Button label="Reopen" size="small" variant="outlined" disabled={justChanged} onPress={() => set(back)} />
-        )}
+        {back && <Button label="Reopen" size="small" variant="outlined" onPress={() => set(back, 'Reopen')} />}
         {acceptsMessages(report.status) && (
           <Button
             label={`Hand to ${otherName}`}
@@ -80,6 +90,18 @@ export function ReportActions({ report, leading, onHandedOver }: Props): ReactEl
         )}
       </Row>
       <ErrorCallout error={change.error} />
+      {question && (
+        <ConfirmSheet
+          visible
+          title={`${question.label}?`}
+          text={question.text}
+          confirmLabel={question.to === 'closed' ? 'Close for good' : `Set to ${STATUS_LABELS[question.to]}`}
+          tone={question.to === 'closed' ? 'danger' : 'brand'}
+          busy={change.isPending}
+          onConfirm={() => change.mutate(question.to, { onSettled: dismiss })}
+          onClose={dismiss}
+        />
+      )}
       <ConfirmSheet
         visible={handingTo !== undefined}
         title={`Hand to ${otherName}?`}
