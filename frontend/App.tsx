@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from '@/components/common/CrashBoundary';
+import { CrashScreen } from '@/components/common/CrashScreen';
 import { Entrance } from '@/navigation/Entrance';
 import { useColors } from '@/theme';
 
@@ -11,7 +12,7 @@ export function App(): ReactElement {
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: useColors().page }}>
       <SafeAreaProvider>
         <StatusBar style="auto" />
-        <CrashBoundary>
+        <CrashBoundary fallback={(retry) => <CrashScreen onRetry={retry} />}>
           <Entrance />
         </CrashBoundary>
       </SafeAreaProvider>

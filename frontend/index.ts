@@ -5,7 +5,7 @@ import '@/services/escort/trackingTask';
 import '@/services/outbox/backgroundSending';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { Platform } from 'react-native';
+import { watchForUpgrades } from '@/services/device/upgrade';
 import { followSessions } from '@/services/session/lifecycle';
 import { inBackground } from '@/utils/inBackground';
 import { App } from './App';
@@ -13,7 +13,4 @@ import { App } from './App';
 followSessions();
 inBackground(preventAutoHideAsync());
 registerRootComponent(App);
-
-if (Platform.OS === 'web' && !__DEV__ && 'serviceWorker' in navigator) {
-  inBackground(navigator.serviceWorker.register('/sw.js'));
-}
+watchForUpgrades();

@@ -5,8 +5,7 @@ export type ConsoleSection = 'reports' | 'escorts' | 'alert' | 'admin';
 export type TabParams = {
   Home: undefined;
   MyReports: undefined;
-  /** `id` is the alert to show. */
-  Alerts: { id?: string } | undefined;
+  Alerts: undefined;
   /** `id` is the open report or escort. */
   Console: { section?: ConsoleSection; id?: string } | undefined;
   Settings: undefined;
@@ -17,6 +16,8 @@ export type StackParams = {
   ReportForm: undefined;
   /** A report's id, or the `clientId` of one that is still on this phone. */
   ReportThread: { id: string };
+  DeskReport: { id?: string } | undefined;
+  Alert: { id: string };
   Escort: undefined;
   EscortSummary: { id: string };
   CheckIn: undefined;

@@ -1,17 +1,13 @@
-import {
-  createNavigationContainerRef,
-  DarkTheme,
-  DefaultTheme,
-  getActionFromState,
-  getStateFromPath,
-  NavigationContainer,
-} from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useState, type ReactElement } from 'react';
+import { CrashBoundary } from '@/components/common/CrashBoundary';
 import type { StackParams } from '@/config/screens';
 import { useCampusMap } from '@/hooks/places/useCampusMap';
 import { useCategories } from '@/hooks/organizations/useCategories';
 import { useOrg } from '@/hooks/organizations/useOrgs';
+import { AlertScreen } from '@/screens/alerts/AlertScreen';
+import { EmergencyOverModal } from '@/screens/alerts/EmergencyOverModal';
 import { JoinAnotherScreen } from '@/screens/auth/JoinScreen';
 import { CheckInScreen } from '@/screens/checkin/CheckInScreen';
 import { AlarmOverlay } from '@/screens/console/escorts/AlarmOverlay';
@@ -24,20 +20,15 @@ import { ReportThreadScreen } from '@/screens/reports/ReportThreadScreen';
 import { ContactsScreen } from '@/screens/settings/ContactsScreen';
 import { PasskeysScreen } from '@/screens/settings/PasskeysScreen';
 import { useIsDark } from '@/theme';
-import { ConnectionFrame } from './ConnectionFrame';
-import { hideWhenCovered } from './hideWhenCovered';
+import { DeskReportScreen } from './ConsoleTab';
 import { linking } from './linking';
 import { Notices } from './Notices';
+import { navigation } from './openLink';
+import { screenFrame } from './screenFrame';
+import { UnderStrips } from './Strips';
 import { Tabs } from './Tabs';
 
 const Stack = createStackNavigator<StackParams>();
-const navigation = createNavigationContainerRef<StackParams>();
-
-function openLink(link: string): void {
-  const state = getStateFromPath(link, linking.config);
-  const action = state && getActionFromState(state, linking.config);
-  if (action) navigation.dispatch(action);
-}
 
 /** Fetched from the start, so that the report form has them when there is no signal. */
 function KeptForOffline(): null {
@@ -46,9 +37,17 @@ function KeptForOffline(): null {
   return null;
 }
 
+function OwnEscort(): ReactElement {
+  return <EscortRuntime frame={(prompt) => <UnderStrips>{prompt}</UnderStrips>} />;
+}
+
+const ALWAYS_MOUNTED = [KeptForOffline, Notices, EmergencyOverModal, OwnEscort, AlarmOverlay];
+
 export function MemberApp(): ReactElement {
   const { role } = useOrg();
   const [ready, setReady] = useState(false);
+  const [onTabs, setOnTabs] = useState(false);
+  const followState = (): void => setOnTabs(navigation.getRootState()?.routes.length === 1);
 
   return (
     <NavigationContainer
@@ -56,13 +55,19 @@ export function MemberApp(): ReactElement {
       linking={linking}
       theme={useIsDark() ? DarkTheme : DefaultTheme}
       documentTitle={{ enabled: false }}
-      onReady={() => setReady(true)}
+      onReady={() => {
+        setReady(true);
+        followState();
+      }}
+      onStateChange={followState}
     >
-      <ConnectionFrame>
-        <Stack.Navigator screenLayout={hideWhenCovered} screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+      <UnderStrips mayReload={onTabs}>
+        <Stack.Navigator screenLayout={screenFrame} screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="ReportForm" component={ReportFormScreen} />
           <Stack.Screen name="ReportThread" component={ReportThreadScreen} />
+          <Stack.Screen name="DeskReport" component={DeskReportScreen} />
+          <Stack.Screen name="Alert" component={AlertScreen} />
           <Stack.Screen name="Escort" component={EscortScreen} />
           <Stack.Screen name="EscortSummary" component={EscortSummaryScreen} />
           <Stack.Screen name="CheckIn" component={CheckInScreen} />
@@ -71,15 +76,13 @@ export function MemberApp(): ReactElement {
           <Stack.Screen name="JoinAnother" component={JoinAnotherScreen} />
           {role === 'admin' && <Stack.Screen name="Places" component={PlacesScreen} />}
         </Stack.Navigator>
-      </ConnectionFrame>
-      {ready && (
-        <>
-          <KeptForOffline />
-          <Notices open={openLink} />
-          <EscortRuntime />
-          <AlarmOverlay />
-        </>
-      )}
+      </UnderStrips>
+      {ready &&
+        ALWAYS_MOUNTED.map((Part, at) => (
+          <CrashBoundary key={at}>
+            <Part />
+          </CrashBoundary>
+        ))}
     </NavigationContainer>
   );
 }

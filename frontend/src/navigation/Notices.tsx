@@ -1,19 +1,13 @@
-import { SECOND } from '@campus/domain/rules/time';
-import { useEffect, type ReactElement } from 'react';
-import { useStore } from 'zustand';
-import { Toast } from '@/components/common/Toast';
+import { useEffect } from 'react';
 import { useOrgs } from '@/hooks/organizations/useOrgs';
 import { api } from '@/services/api/api';
 import { onShortcut } from '@/services/device/shortcut';
-import { dismissNotice, shownNotices } from '@/services/notifications/inApp';
 import { pushGateway } from '@/services/notifications/pushGateway';
 import { inBackground } from '@/utils/inBackground';
+import { openLink } from './openLink';
 
-const TOAST_MS = 6 * SECOND;
-
-/** Shows notices while the app is open, and follows a tap on one, or on the icon's shortcut. */
-export function Notices({ open }: { open: (link: string) => void }): ReactElement | null {
-  const notice = useStore(shownNotices).at(-1);
+/** Registers for notices, and follows a tap on one in the tray, or on the icon's shortcut. */
+export function Notices(): null {
   const memberships = useOrgs().data?.length;
 
   useEffect(() => {
@@ -21,28 +15,9 @@ export function Notices({ open }: { open: (link: string) => void }): ReactElemen
   }, [memberships]);
 
   useEffect(() => {
-    const stops = [pushGateway.onOpen(open), onShortcut(open)];
+    const stops = [pushGateway.onOpen(openLink), onShortcut(openLink)];
     return () => stops.forEach((stop) => stop());
-  }, [open]);
+  }, []);
 
-  useEffect(() => {
-    if (!notice || notice.channel === 'emergency') return;
-    const timer = setTimeout(() => dismissNotice(notice.id), TOAST_MS);
-    return () => clearTimeout(timer);
-  }, [notice]);
-
-  if (!notice) return null;
-  const dismiss = (): void => dismissNotice(notice.id);
-  return (
-    <Toast
-      title={notice.title}
-      body={notice.preview ?? notice.body}
-      tone={notice.channel === 'emergency' ? 'danger' : 'brand'}
-      onDismiss={dismiss}
-      onOpen={() => {
-        dismiss();
-        open(notice.link);
-      }}
-    />
-  );
+  return null;
 }

@@ -6,12 +6,12 @@ import type { TabParams } from '@/config/screens';
 import { useOrgs } from '@/hooks/organizations/useOrgs';
 import { useReportCounts } from '@/hooks/reports/useReports';
 import { AlertsScreen } from '@/screens/alerts/AlertsScreen';
-import { ConsoleScreen } from '@/screens/console/ConsoleScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { MyReportsScreen } from '@/screens/reports/MyReportsScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { useIsDeskSize } from '@/theme';
-import { hideWhenCovered } from './hideWhenCovered';
+import { ConsoleTab } from './ConsoleTab';
+import { screenFrame } from './screenFrame';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -31,13 +31,13 @@ export function Tabs(): ReactElement {
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={hideWhenCovered}
+      screenLayout={screenFrame}
       screenOptions={{ headerShown: false, tabBarPosition }}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="MyReports" component={MyReportsScreen} options={{ title: 'My Reports' }} />
       <Tab.Screen name="Alerts" component={AlertsScreen} />
-      {staffAnywhere && <Tab.Screen name="Console" component={ConsoleScreen} options={{ tabBarBadge: forTheDesk }} />}
+      {staffAnywhere && <Tab.Screen name="Console" component={ConsoleTab} options={{ tabBarBadge: forTheDesk }} />}
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -1,10 +1,22 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import {
+  createContext,
+  useCallback,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, space, themedStyles } from '@/theme';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Row, Stack } from './Layout';
+import { ToastRoom } from './Toast';
+
+/** Scrolls the screen around it back to the top. */
+export const ScrollToTopContext = createContext<() => void>(() => undefined);
 
 interface Props {
   title?: string;
@@ -37,6 +49,9 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
+  const scroller = useRef<ScrollView>(null);
+  useImperativeHandle(scrollRef, () => scroller.current as ScrollView);
+  const scrollToTop = useCallback(() => scroller.current?.scrollTo({ y: 0, animated: false }), []);
   const column = !wide && styles.column;
   // A tab's bar already clears the home indicator.
   const paddingBottom = onBack || (!title && !wide) ? insets.bottom : 0;
@@ -53,7 +68,7 @@ export function Screen({
         {title && (
           <Row gap="xs" style={[onBack ? styles.bar : styles.masthead, column]}>
             {onBack && <IconButton label="Back" icon="arrow-back" onPress={onBack} />}
-            <View style={styles.fill}>
+            <View style={styles.heading}>
               <AppText variant={onBack ? 'subtitle' : 'title'} aria-level={1} maxFontSizeMultiplier={1.5}>
                 {title}
               </AppText>
@@ -62,18 +77,19 @@ export function Screen({
                   {subtitle}
                 </AppText>
               )}
+              <ToastRoom style={onBack ? styles.barToast : styles.mastheadToast} />
             </View>
             {actions}
           </Row>
         )}
         {layout === 'scroll' ? (
           <ScrollView
-            ref={scrollRef}
+            ref={scroller}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, column]}
           >
-            {children}
+            <ScrollToTopContext value={scrollToTop}>{children}</ScrollToTopContext>
           </ScrollView>
         ) : (
           <View style={[styles.fill, column]}>{children}</View>
@@ -96,6 +112,9 @@ const useStyles = themedStyles((colors) => ({
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   bar: { paddingHorizontal: space.sm, paddingVertical: space.xs },
   masthead: { paddingHorizontal: space.gutter, paddingTop: space.lg, paddingBottom: space.md },
+  heading: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  barToast: { top: 0, bottom: 0, left: 0, right: 0 },
+  mastheadToast: { top: -space.sm, bottom: -space.sm, left: 0, right: 0 },
   content: { flexGrow: 1, gap: space.lg, padding: space.gutter, paddingTop: space.xs },
   footer: { borderTopWidth: 1, borderTopColor: colors.hairline, backgroundColor: colors.card },
   footerContent: { paddingHorizontal: space.gutter, paddingVertical: space.md },

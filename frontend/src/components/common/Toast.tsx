@@ -1,45 +1,51 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { space, TOUCH_TARGET, useIsDeskSize, type Tone } from '@/theme';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { radius, space, themedStyles, useColors } from '@/theme';
+import { AppText } from './AppText';
 import { IconButton } from './Button';
-import { Card } from './Card';
-import { ListRow } from './ListRow';
+import { Touchable } from './Touchable';
+
+/** The toast that the screen in front is to show. */
+export const ToastContext = createContext<ReactNode>(null);
+
+/** Where a toast may stand. `style` lays it over a heading, so that it covers no control and moves none. */
+export function ToastRoom({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
+  return <View style={[useStyles().room, style]}>{useContext(ToastContext)}</View>;
+}
 
 interface Props {
   title: string;
   body: string;
-  tone: Tone;
   onOpen: () => void;
   onDismiss: () => void;
 }
 
-export function Toast({ title, body, tone, onOpen, onDismiss }: Props): ReactElement {
-  // On a phone it stands below the header, whose buttons must stay in reach.
-  const top = useSafeAreaInsets().top + (useIsDeskSize() ? 0 : TOUCH_TARGET);
+export function Toast({ title, body, onOpen, onDismiss }: Props): ReactElement {
+  const styles = useStyles();
+  const { onSolid } = useColors().neutral;
   return (
-    <Animated.View entering={FadeIn} role="status" style={[styles.place, { top }]}>
-      <Card raised tone={tone} style={styles.card}>
-        <View style={styles.words}>
-          <ListRow
-            icon="notifications"
-            tone={tone}
-            title={title}
-            detail={body}
-            detailLines={3}
-            trailing={null}
-            onPress={onOpen}
-          />
-        </View>
-        <IconButton label="Dismiss" icon="close" onPress={onDismiss} />
-      </Card>
-    </Animated.View>
+    <View role="status" aria-live="polite" style={styles.toast}>
+      <Touchable onPress={() => onOpen()} style={styles.words}>
+        <AppText variant="tiny" color={onSolid} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {title}
+        </AppText>
+        <AppText variant="label" color={onSolid} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {body}
+        </AppText>
+      </Touchable>
+      <IconButton label="Dismiss" icon="close" variant="filled" onPress={onDismiss} />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  place: { position: 'absolute', alignSelf: 'center', width: '100%', maxWidth: 440, padding: space.sm },
-  card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: space.sm, paddingLeft: space.md },
-  words: { flex: 1 },
-});
+const useStyles = themedStyles((colors) => ({
+  room: { position: 'absolute', pointerEvents: 'box-none' },
+  toast: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.inner,
+    backgroundColor: colors.neutral.solid,
+  },
+  words: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', paddingLeft: space.md },
+}));

@@ -1,6 +1,7 @@
 import type { Bounds, LatLon } from '@campus/domain/rules/geo';
 import { type ReactElement, type Ref, useCallback, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { CrashBoundary } from '../common/CrashBoundary';
 import { boundsAround, campusBounds } from './bounds';
 import { MapButton } from './MapButton';
 import { MapNotice } from './MapNotice';
@@ -42,7 +43,7 @@ export function hasStreets(campus: Campus): boolean {
   return Boolean(campus.tileUrl) || usesSystemMap();
 }
 
-export function CampusMap(props: Props): ReactElement {
+function DrawnMap(props: Props): ReactElement {
   const { campus, markers = [], trail = [], focus, focusKey, inset = NO_INSET, interactive = true } = props;
   const { onPick, onMarkerPress, label, style, ref } = props;
   const palette = useMapPalette();
@@ -125,6 +126,20 @@ export function CampusMap(props: Props): ReactElement {
         />
       )}
     </View>
+  );
+}
+
+/** A fault in the map leaves the rest of its screen, which may be an alarm. */
+export function CampusMap(props: Props): ReactElement {
+  const notice = (
+    <View style={[styles.frame, props.style]}>
+      <MapNotice>The map could not be drawn.</MapNotice>
+    </View>
+  );
+  return (
+    <CrashBoundary fallback={() => notice} resetKey={props.focusKey}>
+      <DrawnMap {...props} />
+    </CrashBoundary>
   );
 }
 

@@ -5,6 +5,7 @@ import { AlertCard } from '@/components/alerts/AlertCard';
 import { Button } from '@/components/common/Button';
 import { ConfirmSheet } from '@/components/common/Sheet';
 import { useEndAlert } from '@/hooks/alerts/useAlerts';
+import { useShowing } from '@/hooks/notices/useNotices';
 import { useAlertSource } from './useAlertSource';
 
 function EndNow({ alert }: { alert: Alert }): ReactElement {
@@ -31,7 +32,8 @@ function EndNow({ alert }: { alert: Alert }): ReactElement {
   );
 }
 
-export function AlertItem({ alert, now }: { alert: Alert; now: number }): ReactElement {
+export function AlertItem({ alert, now, inView }: { alert: Alert; now: number; inView?: boolean }): ReactElement {
+  useShowing(inView ? `/alerts/${alert.id}` : undefined);
   const { orgName, canEnd } = useAlertSource()(alert);
   return (
     <AlertCard alert={alert} now={now} orgName={orgName}>

@@ -28,7 +28,8 @@ export function AlertsScreen(): ReactElement {
         query={history}
         header={outdated}
         keyOf={({ id }) => id}
-        renderItem={(alert) => <AlertItem alert={alert} now={now} />}
+        tracksView
+        renderItem={(alert, inView) => <AlertItem alert={alert} now={now} inView={inView} />}
         empty={
           <EmptyState
             icon="notifications-none"

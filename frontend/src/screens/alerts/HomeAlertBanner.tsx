@@ -1,24 +1,30 @@
 import { bannerAlerts } from '@campus/domain/rules/alertLife';
+import type { Alert } from '@campus/domain/schemas/alert';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useContext, useEffect, type ReactElement } from 'react';
 import { AlertBanner } from '@/components/alerts/AlertBanner';
+import { ScrollToTopContext } from '@/components/common/Screen';
 import { useAlertClock, useRecentAlerts } from '@/hooks/alerts/useAlerts';
+import { useShowing } from '@/hooks/notices/useNotices';
 import { useAlertSource } from './useAlertSource';
 
-export function HomeAlertBanner(): ReactElement {
+function Banner({ alert }: { alert: Alert }): ReactElement {
   const navigation = useNavigation();
+  const { orgName } = useAlertSource()(alert);
+  useShowing(`/alerts/${alert.id}`, 'summary');
+  // It stands in for the strip, so it must not arrive out of sight.
+  const scrollToTop = useContext(ScrollToTopContext);
+  useEffect(() => void (alert.severity === 'emergency' && scrollToTop()), [alert.severity, scrollToTop]);
+  return <AlertBanner alert={alert} orgName={orgName} onPress={() => navigation.navigate('Alert', { id: alert.id })} />;
+}
+
+export function HomeAlertBanner(): ReactElement {
   const alerts = useRecentAlerts();
   const now = useAlertClock(alerts);
-  const sourceOf = useAlertSource();
   return (
     <>
       {bannerAlerts(alerts, now).map((alert) => (
-        <AlertBanner
-          key={alert.id}
-          alert={alert}
-          orgName={sourceOf(alert).orgName}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Alerts' })}
-        />
+        <Banner key={alert.id} alert={alert} />
       ))}
     </>
   );

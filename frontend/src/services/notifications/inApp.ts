@@ -20,3 +20,20 @@ export function showNoticesInApp(): Unsubscribe {
   ];
   return () => stops.forEach((stop) => stop());
 }
+
+export function dismissNoticesOf(link: string): void {
+  for (const notice of shownNotices.getState()) if (notice.link === link) dismissNotice(notice.id);
+}
+
+/** A lasting notice stays until it is read, dismissed or taken back. The others pass by, one at a time. */
+export function isLasting({ channel }: Notice): boolean {
+  return channel === 'emergency' || channel.startsWith('escort');
+}
+
+/** The links of what the screen in front shows, whose notices would only say it twice. */
+export const linksOnScreen = createStore<string[]>(() => []);
+
+export function markOnScreen(link: string): Unsubscribe {
+  linksOnScreen.setState((links) => [...links, link], true);
+  return () => linksOnScreen.setState((links) => links.filter((_, at) => at !== links.indexOf(link)), true);
+}

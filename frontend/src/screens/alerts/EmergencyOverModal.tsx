@@ -1,0 +1,51 @@
+import { SECOND } from '@campus/domain/rules/time';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Screen } from '@/components/common/Screen';
+import { TopLayer, urgentLayers } from '@/components/escort/TopLayer';
+import { inForeground } from '@/services/device/foreground';
+import { modalOpen } from '@/services/device/modalOpen';
+import { dismissNotice, shownNotices } from '@/services/notifications/inApp';
+import type { Notice } from '@/services/notifications/types';
+import { after } from '@/utils/after';
+
+/** A modal that is about to close, such as the one that sent the alert, gets the time to. */
+const GRACE_MS = SECOND;
+
+function Emergencies({ notices }: { notices: Notice[] }): ReactElement | null {
+  const [due, setDue] = useState(false);
+  useEffect(() => after(GRACE_MS, () => setDue(true)), []);
+  if (!due) return null;
+  return (
+    <TopLayer label="Emergency" yields>
+      <Screen title="Emergency">
+        {[...notices].reverse().map(({ id, source, title, body }) => (
+          <Card key={id} tone="danger">
+            <AppText variant="caption" tone="danger">
+              {source}
+            </AppText>
+            <AppText variant="heading">{title}</AppText>
+            <AppText selectable>{body}</AppText>
+            <Button label="I have read it" tone="danger" onPress={() => dismissNotice(id)} />
+          </Card>
+        ))}
+      </Screen>
+    </TopLayer>
+  );
+}
+
+function WhileCovered(): ReactElement | null {
+  // Those that were there before the modal opened have had their strip.
+  const [earlier] = useState(() => (inForeground.getState() ? shownNotices.getState() : []));
+  const notices = useStore(shownNotices).filter((each) => each.channel === 'emergency' && !earlier.includes(each));
+  const outranked = useStore(urgentLayers) > 0;
+  return useStore(inForeground) && notices.length > 0 && !outranked ? <Emergencies notices={notices} /> : null;
+}
+
+/** A modal hides the strip, so an emergency that arrives then comes in front, whole, and leaves the modal as it was. */
+export function EmergencyOverModal(): ReactElement | null {
+  return useStore(modalOpen) ? <WhileCovered /> : null;
+}
