@@ -23,7 +23,7 @@ export interface TrackerSwitch {
   sync: () => Promise<void>;
   /** Like `sync`, but starts even a registered tracker: the system may have dropped its request or its service. */
   restart: () => Promise<void>;
-  /** While true, the tracker runs though no walk is stored yet. */
+  /** While true, a phone's tracker runs though no walk is stored yet. A browser's gains nothing by that. */
   runAhead: (ahead: boolean) => Promise<void>;
   noteFix: () => void;
 }
@@ -59,7 +59,7 @@ export function createTrackerSwitch(setup: EscortSetup, walks: WalkStorage): Tra
       return sync();
     },
     runAhead: (ahead) => {
-      runsAhead = ahead;
+      runsAhead = ahead && tracker.worksInBackground;
       return sync();
     },
     noteFix: () => state.setState({ lastFixAt: setup.now() }),
