@@ -30,7 +30,7 @@ const PREFIX = 'reply/';
 
 export const replyKey = (reportId: string, side: Side): string => `${PREFIX}${side}/${reportId}`;
 
-export function replySlot({ reportId, orgId, side }: ThreadEnd): DraftSlot<ReplyDraft> {
+function replySlot({ reportId, orgId, side }: ThreadEnd): DraftSlot<ReplyDraft> {
   return {
     key: replyKey(reportId, side),
     schema: replyDraftSchema,
