@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { inForeground } from '@/services/device/foreground';
+import { locationPermission } from '@/services/location/permission';
 import {
   askForLocation,
   locationAccess,
@@ -21,7 +22,8 @@ export function useLocationAccess(): Access {
   useEffect(() => {
     const read = (): void => inBackground(locationAccess().then(setAccess));
     read();
-    return inForeground.subscribe(read);
+    const stops = [inForeground.subscribe(read), locationPermission.onChange(read)];
+    return () => stops.forEach((stop) => stop());
   }, []);
   return { access, ask: () => inBackground(askForLocation().then(setAccess)) };
 }

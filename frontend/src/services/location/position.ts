@@ -1,6 +1,7 @@
 import type { LatLon } from '@campus/domain/rules/geo';
 import * as Location from 'expo-location';
 import type { Unsubscribe } from '@/utils/signal';
+import { locationPermission } from './permission';
 import { watchFixes } from './watchFixes';
 
 export interface Fix extends LatLon {
@@ -9,7 +10,7 @@ export interface Fix extends LatLon {
   at: number;
 }
 
-export type LocationAccess = 'granted' | 'unasked' | 'denied' | 'servicesOff';
+export type { LocationAccess } from './types';
 
 export function toFix({ coords, timestamp }: Pick<Location.LocationObject, 'coords' | 'timestamp'>): Fix {
   // iOS gives a negative accuracy when it has none.
@@ -17,18 +18,7 @@ export function toFix({ coords, timestamp }: Pick<Location.LocationObject, 'coor
   return { lat: coords.latitude, lon: coords.longitude, accuracyM, at: Math.round(timestamp) };
 }
 
-/** Never prompts. */
-export async function locationAccess(): Promise<LocationAccess> {
-  const { status } = await Location.getForegroundPermissionsAsync();
-  if (status === Location.PermissionStatus.UNDETERMINED) return 'unasked';
-  if (status === Location.PermissionStatus.DENIED) return 'denied';
-  return (await Location.hasServicesEnabledAsync()) ? 'granted' : 'servicesOff';
-}
-
-export async function askForLocation(): Promise<LocationAccess> {
-  await Location.requestForegroundPermissionsAsync();
-  return locationAccess();
-}
+export const { read: locationAccess, ask: askForLocation } = locationPermission;
 
 /** May be very old. */
 export async function lastKnownFix(): Promise<Fix | null> {
