@@ -1,9 +1,8 @@
-import { CameraView, useCameraPermissions } from 'expo-camera';
+import { useCameraPermissions } from 'expo-camera';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { inForeground } from '@/services/device/foreground';
-import { mayClick } from '@/services/media/shutterSound';
 import { radius, space, themedStyles, useColors } from '@/theme';
 import { countOf } from '@/utils/format';
 import { inBackground } from '@/utils/inBackground';
@@ -14,6 +13,8 @@ import { Row, Stack } from '../common/Layout';
 import { SettingsLink } from '../common/PermissionCard';
 import { Sheet } from '../common/Sheet';
 import { Touchable } from '../common/Touchable';
+import { Lens } from './Lens';
+import type { Shutter } from './types';
 
 interface Props {
   visible: boolean;
@@ -27,7 +28,7 @@ function Viewfinder({ remaining, onShot, onClose }: Props): ReactElement {
   const styles = useStyles();
   const { onStage } = useColors();
   const { top, bottom } = useSafeAreaInsets();
-  const camera = useRef<CameraView>(null);
+  const camera = useRef<Shutter>(null);
   const [ready, setReady] = useState(false);
   const [taken, setTaken] = useState(0);
   const [problem, setProblem] = useState<string>();
@@ -35,13 +36,9 @@ function Viewfinder({ remaining, onShot, onClose }: Props): ReactElement {
   async function shoot(): Promise<void> {
     setReady(false);
     try {
-      const picture = await camera.current?.takePictureAsync({
-        shutterSound: await mayClick(),
-        exif: false,
-        imageType: 'jpg',
-      });
-      if (!picture) return;
-      onShot(picture.uri);
+      const uri = await camera.current?.shoot();
+      if (!uri) return;
+      onShot(uri);
       setTaken(taken + 1);
       setProblem(undefined);
       if (remaining <= 1) onClose();
@@ -55,16 +52,10 @@ function Viewfinder({ remaining, onShot, onClose }: Props): ReactElement {
   return (
     <Modal statusBarTranslucent aria-label="Camera" onRequestClose={onClose}>
       <View style={[styles.stage, { paddingTop: top, paddingBottom: bottom }]}>
-        <CameraView
+        <Lens
           ref={camera}
-          style={styles.fill}
-          facing="back"
-          mode="picture"
-          flash="off"
-          enableTorch={false}
-          animateShutter={false}
-          onCameraReady={() => setReady(true)}
-          onMountError={() => setProblem('The camera could not start. You can still choose from the gallery.')}
+          onReady={() => setReady(true)}
+          onFailed={() => setProblem('The camera could not start. You can still choose from the gallery.')}
         />
         <Stack style={styles.controls}>
           {problem && <Callout tone="danger" text={problem} />}
@@ -85,8 +76,9 @@ function Viewfinder({ remaining, onShot, onClose }: Props): ReactElement {
 
 function PermittedCamera(props: Props): ReactElement | null {
   const [permission, request, reread] = useCameraPermissions({ get: false, request: true });
-  // The user may come back from the system's settings.
-  useEffect(() => inForeground.subscribe(() => inBackground(reread())), [reread]);
+  // The user may come back from the system's settings. Some browsers' query would deny a grant that is in use.
+  const granted = permission?.granted;
+  useEffect(() => (granted ? undefined : inForeground.subscribe(() => inBackground(reread()))), [granted, reread]);
 
   if (!permission) return null;
   if (permission.granted) return <Viewfinder {...props} />;
@@ -94,7 +86,7 @@ function PermittedCamera(props: Props): ReactElement | null {
     <Sheet visible title="The camera is off" onClose={props.onClose}>
       <AppText>This app may not use the camera. You can still choose photos from the gallery.</AppText>
       {permission.canAskAgain && <Button label="Allow the camera" onPress={() => inBackground(request())} />}
-      <SettingsLink />
+      <SettingsLink permission="camera" />
     </Sheet>
   );
 }

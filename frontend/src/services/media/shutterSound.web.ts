@@ -1,3 +1,0 @@
-import type * as Native from './shutterSound';
-
-export const mayClick: typeof Native.mayClick = () => Promise.resolve(false);
