@@ -22,14 +22,16 @@ export function setVisible(page: Page, visible: boolean) {
   );
 }
 
-/** Records, from now on, the sounds that the page plays and the notifications that it shows. */
+/** Records, from now on, the sounds that the page plays aloud and the notifications that it shows. */
 export async function recordSignals(page: Page) {
   await page.evaluate(`{
     window.signals = { sounds: [], notices: [] };
     const { play } = HTMLMediaElement.prototype;
     HTMLMediaElement.prototype.play = function () {
-      signals.sounds.push(this.src);
-      return play.call(this);
+      const aloud = !this.muted;
+      const playing = play.call(this);
+      if (aloud) playing.then(() => signals.sounds.push(this.src), () => {});
+      return playing;
     };
     const { showNotification } = ServiceWorkerRegistration.prototype;
     ServiceWorkerRegistration.prototype.showNotification = function (title, options) {

@@ -2,23 +2,20 @@ import { isSecurityStaff, isStaff, type Role } from '@campus/domain/rules/access
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Choices } from '@/components/common/Chip';
 import { Row, Stack } from '@/components/common/Layout';
 import { Screen } from '@/components/common/Screen';
-import { Fact } from '@/components/reports/Fact';
 import type { ConsoleSection, ScreenProps, TabParams } from '@/config/screens';
 import { useDeskPresence } from '@/hooks/organizations/useDeskPresence';
 import { useOrg, useOrgs } from '@/hooks/organizations/useOrgs';
 import { useReportCounts } from '@/hooks/reports/useReports';
-import { useServerConfig } from '@/hooks/server/useServerConfig';
-import { deskSound } from '@/services/device/deskSound';
 import { changePreferences } from '@/store/sessionStore';
-import { space, useColors, useIsDeskSize } from '@/theme';
+import { space, useIsDeskSize } from '@/theme';
 import { AdminSection } from './admin/AdminSection';
 import { ComposeAlert } from './alert/ComposeAlert';
+import { DeskWarnings } from './DeskWarnings';
 import { EscortsDesk } from './escorts/EscortsDesk';
 import { ReportsDesk } from './reports/ReportsDesk';
 
@@ -48,28 +45,6 @@ function SectionTabs({
   return options.length > 1 ? (
     <Choices scrolls label="Console section" options={options} value={value} onChange={onChange} />
   ) : null;
-}
-
-/** The ways in which a report could go unnoticed. */
-function Warnings(): ReactElement | null {
-  const soundBlocked = useStore(deskSound.blocked);
-  const noMail = useServerConfig()?.mailEnabled === false;
-  const backgroundColor = useColors().caution.tint;
-  if (!soundBlocked && !noMail) return null;
-  return (
-    <Stack gap="xs" role="status" style={[styles.warnings, { backgroundColor }]}>
-      {noMail && (
-        <Fact
-          icon="unsubscribe"
-          tone="caution"
-          text="Email is not set up: no mail goes out for waiting reports, alarms or emergency alerts."
-        />
-      )}
-      {soundBlocked && (
-        <Fact icon="volume-off" tone="danger" text="The browser has blocked sound. Click anywhere to turn it on." />
-      )}
-    </Stack>
-  );
 }
 
 function Presence(): null {
@@ -128,7 +103,7 @@ export function ConsoleScreen({ route: { params } }: ScreenProps<'Console'>): Re
         {section === 'alert' && <ComposeAlert />}
         {section === 'admin' && <AdminSection key={org.id} />}
       </View>
-      {!threadFillsPhone && <Warnings />}
+      {!threadFillsPhone && <DeskWarnings />}
     </Screen>
   );
 }
@@ -136,5 +111,4 @@ export function ConsoleScreen({ route: { params } }: ScreenProps<'Console'>): Re
 const styles = StyleSheet.create({
   header: { paddingHorizontal: space.gutter, paddingTop: space.md, paddingBottom: space.sm },
   fill: { flex: 1 },
-  warnings: { paddingHorizontal: space.gutter, paddingVertical: space.sm },
 });

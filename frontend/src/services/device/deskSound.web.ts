@@ -4,27 +4,55 @@ import chime from '../../../assets/chime.wav';
 import siren from '../../../assets/siren.wav';
 import type { DeskSound } from './types';
 
-// Older browsers cannot say beforehand, and find out at the first sound.
-const blocked = createStore(() => navigator.userActivation?.hasBeenActive === false);
-for (const gesture of ['click', 'keydown']) window.addEventListener(gesture, () => blocked.setState(false), true);
+const blocked = createStore(() => true);
 
-function play(audio: HTMLAudioElement): void {
-  audio.play().catch((error: DOMException) => error.name === 'NotAllowedError' && blocked.setState(true));
+function load(source: number, loop: boolean): HTMLAudioElement {
+  return Object.assign(new Audio(), { preload: 'none', loop, src: Asset.fromModule(source).uri });
 }
 
-const load = (source: number): HTMLAudioElement => new Audio(Asset.fromModule(source).uri);
+// These last as long as the page, since Safari grants playback to an element and not to the page.
+const chimeAudio = load(chime, false);
+const sirenAudio = load(siren, true);
+let sirens = 0;
+let unlocked = false;
+
+function play(audio: HTMLAudioElement): void {
+  audio.muted = false;
+  audio.currentTime = 0;
+  audio.play().then(
+    () => blocked.setState(false),
+    (error: DOMException) => error.name === 'NotAllowedError' && blocked.setState(true),
+  );
+}
+
+/** A moment's silent playing. Without it, Chrome holds back all sound in a hidden tab, and reports no error. */
+function unlock(audio: HTMLAudioElement): void {
+  if (!audio.paused) return;
+  audio.muted = true;
+  // If it is no longer muted, a real sound has begun meanwhile.
+  audio.play().then(
+    () => audio.muted && audio.pause(),
+    () => undefined,
+  );
+}
+
+function onGesture(): void {
+  // Keys such as Escape and Shift do not count as gestures.
+  if ((unlocked && !blocked.getState()) || navigator.userActivation?.isActive === false) return;
+  unlocked = true;
+  blocked.setState(false);
+  unlock(chimeAudio);
+  if (sirens > 0) play(sirenAudio);
+  else unlock(sirenAudio);
+}
+for (const gesture of ['click', 'keydown']) window.addEventListener(gesture, onGesture, true);
 
 export const deskSound: DeskSound = {
   blocked,
-  chime: () => play(load(chime)),
+  chime: () => play(chimeAudio),
   siren: () => {
-    const audio = load(siren);
-    audio.loop = true;
-    play(audio);
-    const stopWaiting = blocked.subscribe((stillBlocked) => !stillBlocked && play(audio));
-    return () => {
-      stopWaiting();
-      audio.pause();
-    };
+    sirens++;
+    play(sirenAudio);
+    return () => void (--sirens === 0 && sirenAudio.pause());
   },
 };
