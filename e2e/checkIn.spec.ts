@@ -3,6 +3,7 @@ import { MINUTE } from '../domain/src/rules/time';
 import sharp from 'sharp';
 import { SMALL_PHONE } from './support/browser';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { IPHONE } from './support/safari';
 
 const geolocation = { latitude: 49.26671, longitude: -123.25519, accuracy: 8 };
 const LINK = 'https://www.openstreetmap.org/?mlat=49.26671&mlon=-123.25519&zoom=17';
@@ -155,4 +156,24 @@ test('a check-in needs no position, refuses a long note, and is not logged when 
   await page.evaluate('window.dismissShare = false');
   await button(page, 'SMS').click();
   await expect.poll(handed).toEqual([{ text: "I'm here and OK\nLocation unavailable", types: [] }]);
+});
+
+test('an iPhone gets several numbers in the form of link that it reads', async ({ campus, open }) => {
+  const page = await open(campus.reporter, '/check-in', { geolocation, ...IPHONE });
+  await page.getByTestId('map-marker-report').waitFor();
+  await button(page, 'Add a contact').click();
+  for (const [name, phone] of Object.entries({ Mum: '+1 604 555 0100', Sam: '604 555 0101' })) {
+    await button(page, 'Add a contact').click();
+    await page.getByRole('textbox', { name: 'Name' }).fill(name);
+    await page.getByRole('textbox', { name: 'Phone' }).fill(phone);
+    await button(page, 'Save contact').click();
+  }
+  await button(page, 'Edit Sam').waitFor();
+  await button(page, 'Back').click();
+  const handed = await otherApps(page, { webShare: true });
+  await button(page, 'SMS').click();
+  await expect.poll(handed).toHaveLength(1);
+  expect(decodeURIComponent((await handed())[0])).toBe(
+    `sms://open?addresses=+16045550100,6045550101&body=I'm here and OK\n${LINK}`,
+  );
 });

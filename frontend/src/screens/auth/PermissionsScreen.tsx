@@ -1,23 +1,15 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { PermissionCard } from '@/components/common/PermissionCard';
 import { Welcome } from '@/components/common/Welcome';
+import { useNotificationAccess } from '@/hooks/device/useNotificationAccess';
 import { useLocationAccess } from '@/hooks/device/usePosition';
-import { notifier } from '@/services/notifications/notifier';
 import { changePreferences } from '@/store/sessionStore';
-import { inBackground } from '@/utils/inBackground';
 
 /** Asked now, at leisure, so that nothing has to prompt in an emergency. */
 export function PermissionsScreen(): ReactElement {
   const { access = 'unasked', ask } = useLocationAccess();
-  const [notifications, setNotifications] = useState<'unasked' | 'granted' | 'denied'>('unasked');
-  useEffect(() => inBackground(notifier.isAllowed().then((allowed) => allowed && setNotifications('granted'))), []);
-
-  const askForNotifications = async (): Promise<void> => {
-    // Android shows its prompt only once a channel exists.
-    await notifier.prepare();
-    setNotifications((await notifier.askPermission()) ? 'granted' : 'denied');
-  };
+  const notifications = useNotificationAccess();
   const finish = (): void => changePreferences({ permissionsExplained: true });
 
   return (
@@ -44,8 +36,8 @@ export function PermissionsScreen(): ReactElement {
         icon="notifications"
         name="Notifications"
         reason="Brings you replies and campus alerts."
-        state={notifications}
-        onAllow={() => inBackground(askForNotifications())}
+        state={notifications.access ?? 'unasked'}
+        onAllow={notifications.ask}
       />
     </Welcome>
   );

@@ -1,36 +1,24 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { InstallPrompt } from '@/components/common/InstallOffer';
 import { PermissionCard } from '@/components/common/PermissionCard';
+import { useNotificationAccess } from '@/hooks/device/useNotificationAccess';
 import { useLocationAccess } from '@/hooks/device/usePosition';
-import { inForeground } from '@/services/device/foreground';
-import { notifier } from '@/services/notifications/notifier';
-import { inBackground } from '@/utils/inBackground';
 
 /** Offers each permission that is off, and shows nothing when all are on. */
 export function MissingPermissions(): ReactElement {
   const { access = 'granted', ask } = useLocationAccess();
-  const [notifying, setNotifying] = useState(true);
-  const [asked, setAsked] = useState(false);
-
-  useEffect(() => {
-    const read = (): void => inBackground(notifier.isAllowed().then(setNotifying));
-    read();
-    return inForeground.subscribe(read);
-  }, []);
-
-  const askToNotify = async (): Promise<void> => {
-    setNotifying(await notifier.askPermission());
-    setAsked(true);
-  };
+  const { access: notifying = 'granted', ask: askToNotify } = useNotificationAccess();
 
   return (
     <>
-      {!notifying && (
+      <InstallPrompt />
+      {notifying !== 'granted' && (
         <PermissionCard
           icon="notifications-off"
           name="Notifications"
           reason="They are off, so you see alerts and replies only while you look at the app."
-          state={asked ? 'denied' : 'unasked'}
-          onAllow={() => inBackground(askToNotify())}
+          state={notifying}
+          onAllow={askToNotify}
         />
       )}
       {access !== 'granted' && (

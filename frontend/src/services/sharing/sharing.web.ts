@@ -1,3 +1,4 @@
+import { browser } from '../device/browser';
 import { copyForFacebook, facebookShareUrl } from './facebook';
 import { IMAGE_NAME, IMAGE_TYPE, type ShareResult, type Outgoing, type Sharing } from './types';
 
@@ -9,6 +10,9 @@ function linkFor({ channel, recipients, subject, text, link }: Outgoing): Partia
   const words = encodeURIComponent(text);
   switch (channel) {
     case 'sms':
+      // iOS reads only the first number of a plain link.
+      if (browser?.system === 'ios' && recipients.length > 1)
+        return { href: `sms://open?addresses=${recipients.join(',')}&body=${words}` };
       return { href: `sms:${recipients.join(',')}?body=${words}` };
     case 'email': {
       const to = recipients.map((address) => encodeURIComponent(address).replace('%40', '@')).join(',');
