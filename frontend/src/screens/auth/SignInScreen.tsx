@@ -6,6 +6,7 @@ import { Button } from '@/components/common/Button';
 import { Callout, ErrorCallout } from '@/components/common/Callout';
 import { Card } from '@/components/common/Card';
 import { FormField } from '@/components/common/Field';
+import { InstallOffer } from '@/components/common/InstallOffer';
 import { Welcome } from '@/components/common/Welcome';
 import { StrandedReports } from '@/components/outbox/StrandedReports';
 import { useUnsentOnDevice } from '@/hooks/reports/useOutbox';
@@ -81,6 +82,7 @@ export function SignInScreen(): ReactElement {
       line={sent ? `Enter the code for ${email}.` : 'Reach campus security in seconds.'}
     >
       {!sent && <StrandedReports items={unsent} why="signedOut" />}
+      {!sent && unsent.length === 0 && <InstallOffer />}
       {sent ? (
         <CodeStep email={email} onBack={() => setStep({ email, sent: false })} />
       ) : (

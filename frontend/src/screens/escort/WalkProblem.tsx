@@ -1,11 +1,13 @@
 import { batteryBand, LOW_BATTERY_BELOW_PCT } from '@campus/domain/rules/battery';
 import { isApproximate } from '@campus/domain/rules/geo';
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { Callout } from '@/components/common/Callout';
 import { AccessProblem } from '@/components/escort/AccessProblem';
 import { ApproximateLocation } from '@/components/escort/ApproximateLocation';
 import { usePowerStatus } from '@/hooks/device/useBattery';
 import { useLocationApproximate, useTrackFromHere, useTracking, useTrackingAccess } from '@/hooks/escorts/useEscort';
+import { keepScreenAwake, screenMayLock } from '@/services/escort/screenAwake';
 import { isDelivering } from '@/services/escort/trackerSwitch';
 import { isAlarmed, isTrackedHere, type Walk } from '@/services/escort/walk';
 import { formatSpan } from '@/utils/format';
@@ -18,6 +20,7 @@ export function WalkProblem({ walk, now }: { walk: Walk; now: number }): ReactEl
   const approximate = useLocationApproximate();
   const tracking = useTracking();
   const battery = batteryBand(usePowerStatus()?.pct);
+  const mayLock = useStore(screenMayLock);
   const track = useTrackFromHere();
   const { cadence, escort } = walk;
   const caution = { tone: 'caution', icon: 'location-searching' } as const;
@@ -39,6 +42,15 @@ export function WalkProblem({ walk, now }: { walk: Walk; now: number }): ReactEl
         icon="location-off"
         text={NOT_SHARED}
         action={{ label: 'Try again', onPress: () => track.mutate() }}
+      />
+    );
+  if (mayLock)
+    return (
+      <Callout
+        tone="caution"
+        icon="screen-lock-portrait"
+        text="The screen may lock. Keep it on, or security will lose you."
+        action={{ label: 'Keep it on', onPress: () => keepScreenAwake(true) }}
       />
     );
   if (walk.pointsFailed)
