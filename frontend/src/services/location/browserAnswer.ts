@@ -2,12 +2,16 @@ import { createStore } from 'zustand/vanilla';
 import { inBackground } from '@/utils/inBackground';
 import { keyValue } from '../storage/keyValue';
 
-type Answer = 'granted' | 'denied';
+export type Answer = 'granted' | 'denied';
 
 const GRANTED_KEY = 'locationGranted';
 
-/** What the browser said to the latest request for a position since this page loaded. */
-export const latestAnswer = createStore<Answer | undefined>(() => undefined);
+/** What the browser has said to requests for a position since this page loaded. `awaited` while its prompt may be up. */
+export const latestAnswer = createStore<Answer | 'awaited' | undefined>(() => undefined);
+
+export function noteRequest(): void {
+  latestAnswer.setState((answer) => answer ?? 'awaited');
+}
 
 /** Takes the outcome of any request for a position. A time-out or a lack of signal comes only after a grant. */
 export function noteAnswer(error?: GeolocationPositionError): Answer {
@@ -21,5 +25,7 @@ export function noteAnswer(error?: GeolocationPositionError): Answer {
 /** A grant outlives the page. A denial does not, since the browser may ask again. */
 export async function rememberedAnswer(): Promise<Answer | undefined> {
   const stored = await keyValue.get(GRANTED_KEY).catch(() => null);
-  return latestAnswer.getState() ?? (stored ? 'granted' : undefined);
+  const latest = latestAnswer.getState();
+  if (latest && latest !== 'awaited') return latest;
+  return stored ? 'granted' : undefined;
 }

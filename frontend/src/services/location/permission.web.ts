@@ -1,14 +1,16 @@
 import { SECOND } from '@campus/domain/rules/time';
-import { latestAnswer, noteAnswer, rememberedAnswer } from './browserAnswer';
+import { latestAnswer, noteAnswer, noteRequest, rememberedAnswer, type Answer } from './browserAnswer';
 import type { LocationPermission } from './types';
 
-/** Safari answers "prompt" after every page load, and on older iOS always. So that answer says nothing. */
-async function query(): Promise<'granted' | 'denied' | undefined> {
-  const status = await navigator.permissions?.query({ name: 'geolocation' }).catch(() => undefined);
-  return status?.state === 'prompt' ? undefined : status?.state;
+/** Safari says "prompt" after every page load, on older iOS always, and "denied" while its own prompt is up. */
+async function query(): Promise<Answer | undefined> {
+  const state = (await navigator.permissions?.query({ name: 'geolocation' }).catch(() => undefined))?.state;
+  if (state === 'prompt' || (state === 'denied' && latestAnswer.getState() === 'awaited')) return undefined;
+  return state;
 }
 
-function request(): Promise<'granted' | 'denied'> {
+function request(): Promise<Answer> {
+  noteRequest();
   return new Promise((resolve) =>
     navigator.geolocation.getCurrentPosition(
       () => resolve(noteAnswer()),
@@ -21,6 +23,6 @@ function request(): Promise<'granted' | 'denied'> {
 
 export const locationPermission: LocationPermission = {
   read: async () => (await query()) ?? (await rememberedAnswer()) ?? 'unasked',
-  ask: async () => (await query()) ?? request(),
+  ask: async () => ((await query()) === 'granted' ? 'granted' : request()),
   onChange: (listener) => latestAnswer.subscribe(listener),
 };

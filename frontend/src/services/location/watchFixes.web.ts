@@ -1,8 +1,9 @@
-import { noteAnswer } from './browserAnswer';
+import { noteAnswer, noteRequest } from './browserAnswer';
 import type { WatchFixes } from './types';
 
 // expo-location's browser watcher asks for neither high accuracy nor a fresh position.
 export const watchFixes: WatchFixes = (onPosition, onLost) => {
+  noteRequest();
   const id = navigator.geolocation.watchPosition(
     (position) => {
       noteAnswer();
