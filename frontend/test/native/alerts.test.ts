@@ -73,5 +73,5 @@ test('a full disk does not silence an alert', async () => {
   const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
   addAlert(queryClient, alert('fire', 'emergency'));
   await untilShown(['fire']);
-  expect(warn).toHaveBeenCalledWith(new Error('Disk full'));
+  expect(warn).toHaveBeenCalledWith(expect.objectContaining({ cause: new Error('Disk full') }));
 });
