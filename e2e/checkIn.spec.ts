@@ -60,7 +60,7 @@ test('Acceptance 10: Need Help by email opens with the text, link and map, is lo
 
   await page.reload();
   await expect(page.getByText(/Opened in the share sheet.*Twisted my ankle/s)).toBeVisible();
-  expect(traffic.some((line) => line.includes('/me/alerts'))).toBe(true);
+  expect(traffic.some((line) => line.includes('/me/news'))).toBe(true);
   expect(traffic.filter((line) => /ankle|need.{1,3}help|49\.266|123\.255/i.test(line))).toEqual([]);
 });
 

@@ -113,7 +113,11 @@ test('a double tap makes one report, and what is missing is named', async ({ cam
   expect((await queueOf(campus)).map(({ text }) => text)).toEqual(['🚨'.repeat(2000)]);
 });
 
-test('the call buttons come forward after 10 s undelivered, and after 60 s unseen', async ({ campus, open }) => {
+test('the call buttons come forward after 10 s undelivered, and after 60 s unseen', async ({
+  server,
+  campus,
+  open,
+}) => {
   await setNumbers(campus);
   const page = await open(campus.reporter, '/', { serviceWorkers: 'block', viewport: SMALL_PHONE });
   await page.clock.install();
@@ -136,6 +140,7 @@ test('the call buttons come forward after 10 s undelivered, and after 60 s unsee
   await page.unrouteAll();
   await page.getByRole('button', { name: 'Send now' }).click();
   await expect(step(page, 'Delivered: yes')).toBeVisible();
+  await server.advance(61_000);
   await page.clock.fastForward(61_000);
   await expect(
     page.getByRole('alert').filter({ hasText: 'Nobody has opened' }).getByRole('button', { name: 'Call security' }),

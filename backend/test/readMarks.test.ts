@@ -107,11 +107,11 @@ test('the news holds what each person has not read, and nothing of other people�
   await say(dispatcher, 'Officer en route');
   await say(reporter, '🔪'.repeat(300));
   expect((await reporter.call('getNews')).reports).toMatchObject([
-    { kind: 'reply', text: 'Officer en route' },
+    { kind: 'reply', text: 'Officer en route', clientId: expect.any(String) },
     { kind: 'status', status: 'acknowledged' },
   ]);
   const atDesk = await dispatcher.call('getNews');
-  expect(atDesk.reports).toMatchObject([{ kind: 'reply', text: '🔪'.repeat(LIMITS.newsText) }]);
+  expect(atDesk.reports).toMatchObject([{ kind: 'reply', text: '🔪'.repeat(LIMITS.newsText), clientId: null }]);
   expect(JSON.stringify(atDesk)).not.toMatch(new RegExp(`${reporter.user.id}|Riley`));
   expect([await newsOf(facilities), await newsOf(await addMember())]).toEqual([[], []]);
   await look(reporter);

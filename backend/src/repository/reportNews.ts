@@ -3,7 +3,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { Db, NewsRow, ReadMarkRow, ReportRow, Tables } from '../database/tables';
 
 export type NamedNews = Omit<NewsRow, 'mailAt'> &
-  Pick<ReportRow, 'destination' | 'status' | 'text'> & { categoryName: string; replyText: string | null };
+  Pick<ReportRow, 'clientId' | 'destination' | 'status' | 'text'> & { categoryName: string; replyText: string | null };
 
 /** The news that makes a report "Unread". A new report and a status have signs of their own. */
 export const UNREAD_KINDS: readonly NewsRow['kind'][] = ['reply', 'handover'];
@@ -88,7 +88,7 @@ export function listUnreadNews(
     .leftJoin('messages', (join) =>
       join.onRef('messages.reportId', '=', 'reports.id').onRef('messages.createdAt', '=', 'report_news.at'),
     )
-    .select(['report_news.reportId', 'report_news.orgId', 'side', 'kind', 'at'])
+    .select(['report_news.reportId', 'report_news.orgId', 'reports.clientId', 'side', 'kind', 'at'])
     .select(['destination', 'status', 'reports.text', 'categories.name as categoryName', 'messages.text as replyText'])
     .orderBy('at', 'desc')
     .limit(limit);

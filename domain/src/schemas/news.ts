@@ -11,6 +11,8 @@ const newsFields = {
   reportId: idSchema,
   orgId: idSchema,
   side: z.enum(SIDES),
+  /** For the reporter, whose device may have missed the answer to its Send. */
+  clientId: z.string().nullable(),
   at: instant,
   categoryName: z.string(),
   /** The start of the reply, or else of the report. */

@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import * as Linking from 'expo-linking';
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
-import { TopLayer } from '@/components/escort/TopLayer';
+import { Layer } from '@/components/common/Layer';
 import { AccountContext } from '@/hooks/account/useAccount';
 import { OrgContext } from '@/hooks/organizations/useOrgs';
 import { BatteryWarning } from '@/screens/escort/BatteryWarning';
@@ -231,9 +231,9 @@ test('power saving is named, with a link to the setting where the system has one
 test('the alarm’s layer needs no Modal on iOS, where an open sheet would keep one from showing', () => {
   const { Modal, Text } = require('react-native');
   render(
-    <TopLayer label="Alarm">
+    <Layer label="Alarm" rank="alarm">
       <Text>Alarm</Text>
-    </TopLayer>,
+    </Layer>,
   );
   expect(screen.getByText('Alarm')).toBeTruthy();
   expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 0 : 1);

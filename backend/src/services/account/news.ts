@@ -15,7 +15,8 @@ import { userView } from './sessions';
 
 function newsView({ kind, text, replyText, status, destination, at, ...rest }: NamedNews): ReportNews[] {
   const start = Array.from(replyText ?? text).slice(0, LIMITS.newsText);
-  const news = { ...rest, at: iso(at), text: start.join('') };
+  const clientId = rest.side === 'reporter' ? rest.clientId : null;
+  const news = { ...rest, clientId, at: iso(at), text: start.join('') };
   if (status === 'withdrawn') return [];
   if (kind === 'reply') return [{ ...news, kind }];
   return [kind === 'status' ? { ...news, kind, status } : { ...news, kind, destination }];

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space, themedStyles, useIsDeskSize, type Tone } from '@/theme';
 import { AppText } from './AppText';
@@ -7,6 +7,7 @@ import { Button, IconButton } from './Button';
 import { ErrorCallout } from './Callout';
 import { Row } from './Layout';
 import { useGuardedPress } from './useGuardedPress';
+import { Layer } from './Layer';
 
 interface Props {
   visible: boolean;
@@ -27,7 +28,7 @@ export function Sheet({ visible, title, onClose, children }: Props): ReactElemen
   const { bottom } = useSafeAreaInsets();
   if (!visible) return null;
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Layer transparent label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, centered && styles.centered]}>
         <Backdrop onPress={onClose} />
         <View style={[styles.sheet, centered && styles.dialog, { paddingBottom: bottom }]}>
@@ -43,7 +44,7 @@ export function Sheet({ visible, title, onClose, children }: Props): ReactElemen
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -1,7 +1,7 @@
 import { type LatLon, metresBetween, placeAt } from '@campus/domain/rules/geo';
 import type { Place } from '@campus/domain/schemas/place';
 import { type ReactElement, useMemo, useState } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, radius, space, themedStyles, TOUCH_TARGET } from '@/theme';
 import { formatPoint } from './formatPoint';
@@ -11,6 +11,7 @@ import { CampusMap, hasStreets } from './CampusMap';
 import { MapButton } from './MapButton';
 import { PlaceSearch } from './PlaceSearch';
 import type { Campus, MapMarker, PickedPoint } from './types';
+import { Layer } from '../common/Layer';
 
 /** Further than this from every place, the user is off campus, and the map opens on the campus instead. */
 const ON_CAMPUS_M = 1000;
@@ -104,9 +105,9 @@ function Picker({ title, campus, value, here, onDone, onClose }: Omit<Props, 'vi
 export function LocationPicker({ visible, ...picker }: Props): ReactElement | null {
   if (!visible) return null;
   return (
-    <Modal aria-label={picker.title} onRequestClose={picker.onClose} statusBarTranslucent navigationBarTranslucent>
+    <Layer label={picker.title} onClose={picker.onClose}>
       <Picker {...picker} />
-    </Modal>
+    </Layer>
   );
 }
 

@@ -3,11 +3,12 @@ import { placeSearch } from '@campus/domain/rules/placeSearch';
 import { isBlank } from '@campus/domain/rules/text';
 import type { Place } from '@campus/domain/schemas/place';
 import { type ReactElement, useMemo, useState } from 'react';
-import { Keyboard, Pressable, ScrollView, TextInput, View } from 'react-native';
+import { Keyboard, ScrollView, TextInput, View } from 'react-native';
 import { radius, space, themedStyles, TOUCH_TARGET, typography, useColors } from '@/theme';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/Button';
 import { AppText } from '../common/AppText';
+import { Touchable } from '../common/Touchable';
 
 const SHOWN = 20;
 
@@ -56,15 +57,10 @@ export function PlaceSearch({ places, onChoose }: Props): ReactElement {
       {searching && (
         <ScrollView style={styles.results} keyboardShouldPersistTaps="handled" nestedScrollEnabled>
           {found.slice(0, SHOWN).map((place) => (
-            <Pressable
-              key={place.id}
-              role="button"
-              onPress={() => choose(place)}
-              style={({ pressed }) => [styles.row, styles.result, pressed && styles.pressed]}
-            >
+            <Touchable once key={place.id} onPress={() => choose(place)} style={[styles.row, styles.result]}>
               <Icon name="place" />
               <AppText style={styles.name}>{place.name}</AppText>
-            </Pressable>
+            </Touchable>
           ))}
           {(found.length === 0 || found.length > SHOWN) && (
             <AppText variant="small" tone="muted" role="status" style={styles.hint}>
@@ -103,7 +99,6 @@ const useStyles = themedStyles((colors) => ({
   // Short enough to stay above the keyboard of a small phone.
   results: { maxHeight: 4.5 * TOUCH_TARGET, borderTopWidth: 1, borderColor: colors.hairline },
   result: { paddingRight: space.lg, paddingVertical: space.sm },
-  pressed: { backgroundColor: colors.fill },
   name: { flex: 1 },
   hint: { padding: space.lg },
 }));

@@ -1,6 +1,6 @@
 import { useCameraPermissions } from 'expo-camera';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { inForeground } from '@/services/device/foreground';
 import { radius, space, themedStyles, useColors } from '@/theme';
@@ -15,6 +15,7 @@ import { Sheet } from '../common/Sheet';
 import { Touchable } from '../common/Touchable';
 import { Lens } from './Lens';
 import type { Shutter } from './types';
+import { Layer } from '../common/Layer';
 
 interface Props {
   visible: boolean;
@@ -50,7 +51,7 @@ function Viewfinder({ remaining, onShot, onClose }: Props): ReactElement {
   }
 
   return (
-    <Modal statusBarTranslucent aria-label="Camera" onRequestClose={onClose}>
+    <Layer label="Camera" onClose={onClose}>
       <View style={[styles.stage, { paddingTop: top, paddingBottom: bottom }]}>
         <Lens
           ref={camera}
@@ -70,7 +71,7 @@ function Viewfinder({ remaining, onShot, onClose }: Props): ReactElement {
           </Row>
         </Stack>
       </View>
-    </Modal>
+    </Layer>
   );
 }
 

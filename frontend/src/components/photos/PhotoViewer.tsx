@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { Modal, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fitContainer, Gallery, type GalleryRefType, type Size } from 'react-native-zoom-toolkit';
@@ -7,6 +7,7 @@ import { space, themedStyles, useColors } from '@/theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/Button';
 import { Row, Stack } from '../common/Layout';
+import { Layer } from '../common/Layer';
 
 interface Props<Photo> {
   photos: Photo[];
@@ -30,7 +31,7 @@ export function PhotoViewer<Photo extends Size<number>>(props: Props<Photo>): Re
   const turn = (by: number): void => gallery.current?.setIndex(index + by);
 
   return (
-    <Modal statusBarTranslucent aria-label="Photos" onRequestClose={onClose}>
+    <Layer label="Photos" onClose={onClose}>
       {/* On Android a modal is a window of its own, outside the app's gesture root. */}
       <GestureHandlerRootView style={[styles.stage, { paddingTop: top, paddingBottom: bottom }]}>
         <Row style={styles.bar}>
@@ -72,7 +73,7 @@ export function PhotoViewer<Photo extends Size<number>>(props: Props<Photo>): Re
           )}
         </View>
       </GestureHandlerRootView>
-    </Modal>
+    </Layer>
   );
 }
 

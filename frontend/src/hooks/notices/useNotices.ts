@@ -1,16 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
-import { inForeground } from '@/services/device/foreground';
-import { modalOpen } from '@/services/device/modalOpen';
 import { dismissNotice, isLasting, linksOnScreen, markOnScreen, shownNotices } from '@/services/notifications/inApp';
 import type { Notice } from '@/services/notifications/types';
-
-/** Whether the user can see the screens at all. */
-export function useScreensInView(): boolean {
-  const covered = useStore(modalOpen);
-  return useStore(inForeground) && !covered;
-}
+import { useIsInView } from '../device/useInView';
 
 /** Oldest first, without those whose subject is on screen. */
 export function useWaitingNotices(): Notice[] {
@@ -21,7 +14,7 @@ export function useWaitingNotices(): Notice[] {
 /** Says that this screen shows what `link` leads to. After a mere `summary`, a lasting notice goes on to other screens. */
 export function useShowing(link: string | undefined, how: 'whole' | 'summary' = 'whole'): void {
   const shown = useIsFocused() ? link : undefined;
-  const inView = useScreensInView();
+  const inView = useIsInView();
   const notices = useStore(shownNotices);
 
   useLayoutEffect(() => (shown ? markOnScreen(shown) : undefined), [shown]);

@@ -1,27 +1,20 @@
 import { DESK_HEARTBEAT_MS } from '@campus/domain/rules/delivery';
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { api } from '@/services/api/api';
-import { inForeground } from '@/services/device/foreground';
 import { connection } from '@/services/websocket/realtime';
 import { newClientId } from '@/utils/ids';
 import { inBackground } from '@/utils/inBackground';
 import { useAccount } from '../account/useAccount';
+import { useIsInFront } from '../device/useInView';
 import { useOrg } from './useOrgs';
-
-/** Whether this screen is the focused one, in a visible window. */
-export function useIsOnView(): boolean {
-  const focused = useIsFocused();
-  return useStore(inForeground) && focused;
-}
 
 /** Tells reporters that someone is at the desk, while this Console is on view and can hear of new reports. */
 export function useDeskPresence(): void {
   const { id } = useOrg();
   const asUser = useAccount().user.id;
   const connected = useStore(connection, (state) => state === 'online' || state === 'polling');
-  const present = useIsOnView() && connected;
+  const present = useIsInFront() && connected;
 
   useEffect(() => {
     if (!present) return;

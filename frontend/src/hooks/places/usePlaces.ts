@@ -46,8 +46,9 @@ export function usePlaces(): PlacesState {
   const copy = useQuery({
     ...UNSAVED,
     queryKey: [storeKey],
+    staleTime: 'static',
     // A download that ended meanwhile is newer than the file.
-    queryFn: async () => client.getQueryData<Copy>([storeKey]) ?? (await readCopy(storeKey)),
+    queryFn: () => readCopy(storeKey).then((saved) => client.getQueryData<Copy>([storeKey]) ?? saved),
   });
   const download = useQuery({
     ...UNSAVED,

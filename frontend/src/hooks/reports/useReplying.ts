@@ -18,7 +18,7 @@ import {
 } from '@/services/reports/replyDraft';
 import { messageOf } from '@/utils/format';
 import { useAccount } from '../account/useAccount';
-import { useIsOnView } from '../organizations/useDeskPresence';
+import { useIsInFront } from '../device/useInView';
 import { useLocalPhotos } from './useLocalPhotos';
 
 interface Replying {
@@ -58,7 +58,7 @@ export function useReplying(report: Report, side: Side): Replying {
   const { thread, text, photoName, typed } = draft;
   const [photo] = useLocalPhotos(photoName ? [photoName] : []);
 
-  const onView = useIsOnView();
+  const onView = useIsInFront();
   const { id: reportId, orgId } = report;
   useEffect(() => (onView ? noteThreadOnView({ reportId, orgId, side }) : undefined), [onView, reportId, orgId, side]);
 

@@ -4,10 +4,10 @@ import { useStore } from 'zustand';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { Layer } from '@/components/common/Layer';
 import { Screen } from '@/components/common/Screen';
-import { TopLayer, urgentLayers } from '@/components/escort/TopLayer';
 import { inForeground } from '@/services/device/foreground';
-import { modalOpen } from '@/services/device/modalOpen';
+import { layers } from '@/services/device/layers';
 import { dismissNotice, shownNotices } from '@/services/notifications/inApp';
 import type { Notice } from '@/services/notifications/types';
 import { after } from '@/utils/after';
@@ -20,7 +20,7 @@ function Emergencies({ notices }: { notices: Notice[] }): ReactElement | null {
   useEffect(() => after(GRACE_MS, () => setDue(true)), []);
   if (!due) return null;
   return (
-    <TopLayer label="Emergency" yields>
+    <Layer label="Emergency" rank="notice">
       <Screen title="Emergency">
         {[...notices].reverse().map(({ id, source, title, body }) => (
           <Card key={id} tone="danger">
@@ -33,7 +33,7 @@ function Emergencies({ notices }: { notices: Notice[] }): ReactElement | null {
           </Card>
         ))}
       </Screen>
-    </TopLayer>
+    </Layer>
   );
 }
 
@@ -41,11 +41,11 @@ function WhileCovered(): ReactElement | null {
   // Those that were there before the modal opened have had their strip.
   const [earlier] = useState(() => (inForeground.getState() ? shownNotices.getState() : []));
   const notices = useStore(shownNotices).filter((each) => each.channel === 'emergency' && !earlier.includes(each));
-  const outranked = useStore(urgentLayers) > 0;
+  const outranked = useStore(layers, (open) => open.some(({ rank }) => rank === 'alarm'));
   return useStore(inForeground) && notices.length > 0 && !outranked ? <Emergencies notices={notices} /> : null;
 }
 
 /** A modal hides the strip, so an emergency that arrives then comes in front, whole, and leaves the modal as it was. */
 export function EmergencyOverModal(): ReactElement | null {
-  return useStore(modalOpen) ? <WhileCovered /> : null;
+  return useStore(layers).length > 0 ? <WhileCovered /> : null;
 }

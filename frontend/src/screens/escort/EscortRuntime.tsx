@@ -2,7 +2,7 @@ import { SECOND } from '@campus/domain/rules/time';
 import { NavigationContext, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { Vibration } from 'react-native';
-import { TopLayer } from '@/components/escort/TopLayer';
+import { Layer } from '@/components/common/Layer';
 import { useDeviceNow } from '@/hooks/device/useNow';
 import { useWalk } from '@/hooks/escorts/useEscort';
 import { isOverdue, type Walk } from '@/services/escort/walk';
@@ -46,12 +46,12 @@ function OverduePrompt({
 
   if (!prompt.open) return null;
   return (
-    <TopLayer label="Your escort" onRequestClose={close}>
+    <Layer label="Your escort" rank="alarm" onClose={close}>
       {/* Back closes the prompt, and not the screen beneath it. */}
       <NavigationContext value={{ ...(navigation as unknown as Navigation), canGoBack: () => true, goBack: close }}>
         {frame(<ActiveEscort walk={walk} />)}
       </NavigationContext>
-    </TopLayer>
+    </Layer>
   );
 }
 

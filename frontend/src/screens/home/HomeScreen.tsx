@@ -25,11 +25,9 @@ function ReportWarning({ unsent }: { unsent: QueuedReport[] }): ReactElement | n
   const deviceNow = useDeviceNow(SECOND);
   const now = useServerNow(SECOND);
   const reports = useMyReports().data ?? [];
-  const reply = useUnreadReply();
-  // An answer to a report that no list has shown yet may be to one whose confirmation was lost.
-  const mayBeAnswered = ({ orgId, categoryName }: QueuedReport): boolean =>
-    reply?.orgId === orgId && reply.categoryName === categoryName && reports.every(({ id }) => id !== reply.reportId);
-  if (unsent.some((item) => !item.delivered && !mayBeAnswered(item) && isUndeliveredTooLong(item, deviceNow)))
+  // A report that has an answer has arrived, even if its confirmation has not.
+  const answered = useUnreadReply()?.clientId;
+  if (unsent.some((item) => !item.delivered && item.clientId !== answered && isUndeliveredTooLong(item, deviceNow)))
     return <CallAdvice why="undelivered" org={org} />;
   const unseen = reports.some((report) => now - Date.parse(report.createdAt) < HOUR && isUnseenTooLong(report, now));
   return unseen ? <CallAdvice why="unseen" org={org} /> : null;

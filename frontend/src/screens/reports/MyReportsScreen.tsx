@@ -1,3 +1,4 @@
+import type { Report } from '@campus/domain/schemas/report';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
@@ -10,8 +11,13 @@ import { UnsentPhotos } from '@/components/outbox/UnsentPhotos';
 import { ReportCard } from '@/components/reports/ReportCard';
 import { useDeviceNow, useServerNow } from '@/hooks/device/useNow';
 import { useUnsentReports } from '@/hooks/reports/useOutbox';
+import { useHasUnsentReply } from '@/hooks/reports/useReplying';
 import { useMyReports, useReportCounts } from '@/hooks/reports/useReports';
 import { connection } from '@/services/websocket/realtime';
+
+function OwnCard(props: { report: Report; now: number; onPress: () => void }): ReactElement {
+  return <ReportCard {...props} side="reporter" replyNotSent={useHasUnsentReply(props.report, 'reporter')} />;
+}
 
 export function MyReportsScreen(): ReactElement {
   const navigation = useNavigation();
@@ -29,9 +35,7 @@ export function MyReportsScreen(): ReactElement {
       <PagedList
         query={{ ...reports, data: whole ?? (queued.length > 0 && offline ? [] : undefined) }}
         keyOf={({ id }) => id}
-        renderItem={(report) => (
-          <ReportCard report={report} side="reporter" now={now} onPress={() => show(report.id)} />
-        )}
+        renderItem={(report) => <OwnCard report={report} now={now} onPress={() => show(report.id)} />}
         header={
           queued.length === 0 ? null : (
             <Stack>

@@ -10,7 +10,7 @@ import { Callout } from '@/components/common/Callout';
 import { Stack } from '@/components/common/Layout';
 import { EmptyState, Loaded } from '@/components/common/States';
 import { PhotoViewer } from '@/components/photos/PhotoViewer';
-import { useIsOnView } from '@/hooks/organizations/useDeskPresence';
+import { useIsInView } from '@/hooks/device/useInView';
 import { useMessages } from '@/hooks/reports/useMessages';
 import { OrgContext, useOrg, useOrgs } from '@/hooks/organizations/useOrgs';
 import { useMarkSeen } from '@/hooks/reports/useMarkSeen';
@@ -39,7 +39,7 @@ interface ConversationProps extends Omit<Props, 'reportId'> {
 
 function Conversation({ report, checkedAt, messages, side, banner }: ConversationProps): ReactElement {
   const [viewing, setViewing] = useState<Photo | null>(null);
-  const looking = useIsOnView() && !viewing;
+  const looking = useIsInView();
   // The strip above already says so.
   const offline = useStore(connection) === 'offline';
 

@@ -1,6 +1,7 @@
 import { MINUTE } from '@campus/domain/rules/time';
 import { createStore } from 'zustand/vanilla';
 import { inBackground } from '@/utils/inBackground';
+import { draftsSaved } from '../drafts/formDrafts';
 import { connection } from '../websocket/realtime';
 import { inForeground } from './foreground';
 
@@ -17,7 +18,7 @@ async function compareWithReload(): Promise<void> {
   const next = new DOMParser().parseFromString(await (await fetch('/index.html')).text(), 'text/html');
   const running = scriptsOf(document);
   const differs = scriptsOf(next).some((script) => !running.includes(script));
-  upgrade.setState(differs ? { reload: () => location.reload() } : null, true);
+  upgrade.setState(differs ? { reload: () => void draftsSaved().then(() => location.reload()) } : null, true);
 }
 
 async function fetchNewWorker(): Promise<void> {

@@ -59,22 +59,17 @@ export function allDrafts(): StoredDraft[] {
   return Object.values(formDrafts.getState()).filter((draft) => draft !== undefined);
 }
 
-/** Resolves once every change so far has been written: to false if the device refused one. */
-export function draftsSaved(): Promise<boolean> {
+/** Resolves once every change so far has been written, or refused by the device. */
+export function draftsSaved(): Promise<void> {
   const owner = account;
   return inTurn('drafts', async () => {
-    let saved = true;
     for (const key of [...(owner?.unwritten ?? [])]) {
       // A write after sign-out could undo "Also erase".
       if (!owner || owner !== account) break;
       const draft = formDrafts.getState()[key];
       owner.unwritten.delete(key);
-      await (draft ? owner.records.set(key, draft) : owner.records.remove(key)).catch(() => {
-        owner.unwritten.add(key);
-        saved = false;
-      });
+      await (draft ? owner.records.set(key, draft) : owner.records.remove(key)).catch(() => owner.unwritten.add(key));
     }
-    return saved;
   });
 }
 

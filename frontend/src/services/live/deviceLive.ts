@@ -65,11 +65,16 @@ export function goLive(session: Session): Unsubscribe {
   const userId = session.user.id;
   const queryClient = createQueryClient();
   const [stopSaving, restored] = keepOnDisk(queryClient, userId);
-  const stops = [stopSaving, keepSending(outboxOf(userId), queryClient), keepRetryingPresses(escortClientOf(userId))];
+  const cacheFilled = Promise.allSettled([restored]);
+  const stops = [
+    stopSaving,
+    keepSending(outboxOf(userId), queryClient, cacheFilled),
+    keepRetryingPresses(escortClientOf(userId)),
+  ];
   let stopped = false;
 
   async function start(): Promise<void> {
-    await Promise.allSettled([restored, serverClock.restore(), notifier.prepare()]);
+    await Promise.allSettled([cacheFilled, serverClock.restore(), notifier.prepare()]);
     if (stopped) return;
     const live = await startFor(session, queryClient);
     if (stopped) return live.stop();

@@ -27,8 +27,8 @@ export const pushGateway: PushGateway = {
 /** Keeps a notice and its recall in order, though both wait for the disk or the system. */
 const inTurn = createTurns();
 
-async function isMuted({ channel }: Notice): Promise<boolean> {
-  if (channel !== 'alerts' && channel !== 'updates') return false;
+async function isMuted({ channel, failure }: Notice): Promise<boolean> {
+  if (failure || (channel !== 'alerts' && channel !== 'updates')) return false;
   return (await readPreferences().catch(() => undefined))?.notifications === 'urgent';
 }
 

@@ -13,6 +13,8 @@ export interface Notice {
   source?: string;
   /** The app has a screen of its own for it. */
   trayOnly?: true;
+  /** It tells of a failure, so no preference mutes it. */
+  failure?: true;
   channel: Channel;
   /** The app path that a tap opens. */
   link: string;

@@ -11,14 +11,14 @@ import { showDelivered } from './showDelivered';
 import { watchServer } from './watchServer';
 
 /** Sends whenever there is reason to think that it will work, and shows the screens what the server confirms. */
-export function keepSending(outbox: Outbox, queryClient: QueryClient): Unsubscribe {
+export function keepSending(outbox: Outbox, queryClient: QueryClient, cacheFilled: Promise<unknown>): Unsubscribe {
   const sendIf = (promising: boolean): void => void (promising && inBackground(outbox.sendNow()));
   let registered: boolean | undefined;
   const stops = [
     connection.subscribe((state) => sendIf(state === 'online' || state === 'polling')),
     onNetworkChange(sendIf),
     inForeground.subscribe(sendIf),
-    showDelivered(outbox, queryClient),
+    showDelivered(outbox, queryClient, cacheFilled),
     watchServer(outbox, queryClient),
     outbox.items.subscribe((items = []) => {
       const waiting = items.some((item) => !isOnServer(item));

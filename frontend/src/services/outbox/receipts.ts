@@ -1,3 +1,4 @@
+import { tolerant } from '@campus/domain/schemas/tolerance';
 import { reportDetailSchema, type ReportDetail } from '@campus/domain/schemas/report';
 import * as z from 'zod';
 import { currentSession } from '../session/credentials';
@@ -5,7 +6,7 @@ import { cacheStore } from '../storage/cacheStore';
 import { exclusive } from '../storage/exclusive';
 import { parseRecord } from '../storage/records';
 
-const receiptsSchema = z.array(z.object({ report: reportDetailSchema, at: z.number() }));
+const receiptsSchema = z.array(z.object({ report: tolerant(reportDetailSchema), at: z.number() }));
 
 /**
  * The server's copy of a report, stored before the report leaves the queue. The cache of lists is written up to a

@@ -7,20 +7,11 @@ import { rememberReport, REPORT_KEYS } from '../reports/reportCache';
 import type { Outbox } from './outbox';
 import { changeReceipts, type Receipt } from './receipts';
 
-/** A cache has entries once it has been filled from the disk. What is written sooner would replace the saved lists. */
-function whenFilled(client: QueryClient): Promise<void> {
-  return new Promise((resolve) => {
-    const stop = client.getQueryCache().subscribe(() => {
-      stop();
-      resolve();
-    });
-  });
-}
-
-/** Shows the screens what the server confirms, and what it confirmed since the cache was last saved. */
-export function showDelivered(outbox: Outbox, client: QueryClient): Unsubscribe {
-  const filled = whenFilled(client);
-
+/**
+ * Shows the screens what the server confirms, and what it confirmed since the cache was last saved.
+ * It waits until the cache is `filled` from the disk, since what is written sooner would replace the saved lists.
+ */
+export function showDelivered(outbox: Outbox, client: QueryClient, filled: Promise<unknown>): Unsubscribe {
   function show(report: ReportDetail): void {
     listOwnReport(client, report);
     rememberReport(client, report);

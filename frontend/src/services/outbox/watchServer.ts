@@ -32,7 +32,7 @@ export function watchServer(outbox: Outbox, client: QueryClient): Unsubscribe {
 
   function checkNews(): void {
     const news = client.getQueryData<CachedNews>(REPORT_KEYS.news)?.reports ?? [];
-    news.filter(({ side }) => side === 'reporter').forEach(check);
+    news.filter(({ clientId }) => undelivered().some((item) => item.clientId === clientId)).forEach(check);
   }
 
   function retryInJoinedOrgs(): void {

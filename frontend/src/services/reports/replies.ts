@@ -53,6 +53,7 @@ function markFailed(thread: ThreadEnd, { clientId, text }: Attempt, problem: str
     title: 'Your reply was not sent',
     body: 'Open the report to see why.',
     preview: `${text ? `“${text}”` : 'A photo'}. Open its report to see why.`,
+    failure: true,
     channel: thread.side === 'desk' ? 'alerts' : 'updates',
     link: `${thread.side === 'desk' ? '/console' : ''}/reports/${thread.reportId}`,
   });

@@ -18,3 +18,8 @@ export function noteUnsaved(key: string, lag: Lag | undefined): void {
 export function isOnlyInMemory(lags: ReadonlyMap<string, Lag>, ids: readonly string[]): boolean {
   return [...lags].some(([key, lag]) => lag === 'missing' && ids.some((id) => key.endsWith(`/${id}`)));
 }
+
+/** Whether closing the app would lose something that the user wrote: a queued report, or a draft. */
+export function holdsUnsavedWriting(): boolean {
+  return [...unsaved.getState().keys()].some((key) => /\/(outbox|draft|formDraft)\//.test(key));
+}

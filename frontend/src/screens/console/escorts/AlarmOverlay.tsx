@@ -11,7 +11,7 @@ import { EmergencyHead } from '@/components/escort/EmergencyHead';
 import { EscortBadges } from '@/components/escort/EscortBadges';
 import { EscortFacts } from '@/components/escort/EscortFacts';
 import { destinationMarker, walkerMarkers } from '@/components/escort/markers';
-import { TopLayer } from '@/components/escort/TopLayer';
+import { Layer } from '@/components/common/Layer';
 import { alarmReason } from '@/components/escort/wording';
 import { CampusMap } from '@/components/map/CampusMap';
 import { useCampusMap } from '@/hooks/places/useCampusMap';
@@ -111,9 +111,9 @@ export function AlarmOverlay(): ReactElement | null {
   const [first, ...others] = alarms.filter(({ id }) => id !== walk?.escort.id || !isHeld(walk));
   if (!first) return null;
   return (
-    <TopLayer label="Escort alarm">
+    <Layer label="Escort alarm" rank="alarm">
       <FirstAlarm escort={first} others={others.length} onHide={hide} />
-    </TopLayer>
+    </Layer>
   );
 }
 
