@@ -14,6 +14,7 @@ import { useUnsentReports } from '@/hooks/reports/useOutbox';
 import { useHasUnsentReply } from '@/hooks/reports/useReplying';
 import { useMyReports, useReportCounts } from '@/hooks/reports/useReports';
 import { connection } from '@/services/websocket/realtime';
+import { UnsavedWarning } from './UnsavedWarning';
 
 function OwnCard(props: { report: Report; now: number; onPress: () => void }): ReactElement {
   return <ReportCard {...props} side="reporter" replyNotSent={useHasUnsentReply(props.report, 'reporter')} />;
@@ -39,6 +40,7 @@ export function MyReportsScreen(): ReactElement {
         header={
           queued.length === 0 ? null : (
             <Stack>
+              <UnsavedWarning items={queued} />
               {queued.map((item) => (
                 <QueuedCard
                   key={item.clientId}

@@ -54,7 +54,7 @@ function WaysOut({ item, code }: { item: QueuedReport; code: string }): ReactEle
   );
 }
 
-/** The thread of a report that is still only on this device. */
+/** The thread of a report that is still only on this device, or whose campus its writer has left. */
 export function QueuedThread({ item }: { item: QueuedReport }): ReactElement {
   const outbox = useOutbox();
   const goBack = useGoBack();
@@ -79,7 +79,7 @@ export function QueuedThread({ item }: { item: QueuedReport }): ReactElement {
         )
       }
     >
-      <DeliverySteps saved={saved} />
+      {!item.delivered && <DeliverySteps saved={saved} />}
       <UnsavedWarning items={[item]} />
       <StrandedReports items={stranded} why="leftCampus" />
       {refusal && stranded.length === 0 && <Callout tone="danger" icon="error-outline" text={refusal.message} />}

@@ -18,7 +18,7 @@ import type { ScreenProps, StackParams } from '@/config/screens';
 import { useGoBack } from '@/hooks/device/useGoBack';
 import { useServerNow } from '@/hooks/device/useNow';
 import { useOrgs } from '@/hooks/organizations/useOrgs';
-import { useOutbox } from '@/hooks/reports/useOutbox';
+import { useOutbox, useStrandedReports } from '@/hooks/reports/useOutbox';
 import { useDeleteReport, useMyReports, useReport } from '@/hooks/reports/useReports';
 import type { QueuedReport } from '@/services/outbox/item';
 import { unsaved } from '@/services/storage/unsaved';
@@ -107,6 +107,7 @@ export function ReportThreadScreen({ route }: ScreenProps<'ReportThread'>): Reac
   const outbox = useOutbox();
   const items = useStore(outbox.items);
   const item = items?.find(({ clientId, delivered }) => clientId === id || delivered?.reportId === id);
+  const stranded = useStrandedReports();
   const deliveredAs = useStore(outbox.deliveredAs)[id] ?? item?.delivered?.reportId;
   const reportId = clientIdSchema.safeParse(id).success ? deliveredAs : id;
 
@@ -114,6 +115,7 @@ export function ReportThreadScreen({ route }: ScreenProps<'ReportThread'>): Reac
     if (reportId && reportId !== id) navigation.setParams({ id: reportId });
   }, [navigation, id, reportId]);
 
+  if (item && stranded.includes(item)) return <QueuedThread item={item} />;
   if (reportId) return <DeliveredThread key={reportId} reportId={reportId} item={item} />;
   if (item) return <QueuedThread item={item} />;
   return items ? <LeftTheQueue clientId={id} /> : null;

@@ -2,8 +2,11 @@ import { LIMITS } from '@campus/domain/rules/limits';
 import { uploadSize } from '@campus/domain/rules/photoSize';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { after } from '@/utils/after';
+import { inBackground } from '@/utils/inBackground';
 import { exclusive } from '../storage/exclusive';
 import { noteUnsaved } from '../storage/unsaved';
+import { STORE_RETRY_MS } from '../storage/withMemory';
 import { NOT_A_PHOTO, PHOTO_GONE, UnusablePhoto, type PhotoFiles } from './types';
 
 /** Photos that could not be moved to documents, and are used from where the camera or picker left them. */
@@ -62,9 +65,14 @@ export function photoFiles(userId: string): PhotoFiles {
 
   /** Both the camera and the picker give a cached copy that is ours. Moving it leaves none behind. */
   async function moveIn(name: string, source: File): Promise<void> {
-    if (await tryToMove(source, original(name))) return forgetSource(keyOf(name));
+    if (!source.exists || (await tryToMove(source, original(name)))) return forgetSource(keyOf(name));
     notMoved.set(keyOf(name), source);
     noteUnsaved(keyOf(name), 'missing');
+  }
+
+  async function keepTrying(name: string, source = notMoved.get(keyOf(name))): Promise<void> {
+    if (source) await moveIn(name, source);
+    if (notMoved.has(keyOf(name))) after(STORE_RETRY_MS, () => inBackground(inTurn(name, () => keepTrying(name))));
   }
 
   /** On a full phone the photo goes as it was taken. The server shrinks it too, and drops its metadata. */
@@ -82,7 +90,7 @@ export function photoFiles(userId: string): PhotoFiles {
   }
 
   return {
-    keep: (name, sourceUri) => inTurn(name, () => moveIn(name, new File(sourceUri))),
+    keep: (name, sourceUri) => inTurn(name, () => keepTrying(name, new File(sourceUri))),
 
     prepare: (name) =>
       inTurn(name, async () => {

@@ -39,7 +39,7 @@ export function watchServer(outbox: Outbox, client: QueryClient): Unsubscribe {
     const before = orgs;
     orgs = client.getQueryData(ORGS_KEY);
     const joined = orgs?.filter(({ id }) => before?.every((org) => org.id !== id)) ?? [];
-    for (const { clientId, orgId } of undelivered()) {
+    for (const { clientId, orgId } of outbox.items.getState() ?? []) {
       if (!joined.some(({ id }) => id === orgId)) continue;
       const retried = (item: QueuedReport): QueuedReport => ({
         ...item,
