@@ -1,5 +1,6 @@
 import { expect, it, vi } from 'vitest';
 import { queuedReportSchema } from '@/services/outbox/item';
+import { cacheOn } from '@/services/storage/cacheOn';
 import { NotSaved, StoreUnavailable } from '@/services/storage/failures';
 import { upgradeStorage } from '@/services/storage/format';
 import { accountRecords, eraseAccountRecords } from '@/services/storage/records';
@@ -106,4 +107,10 @@ it('starts empty on a store that will not open, and overwrites nothing that it t
   await device.mend();
   expect(Object.fromEntries(device.disk)).toEqual({ changed: 'old', removed: 'old', new: 'new' });
   expect(await store.get('changed')).toBe('new');
+});
+
+it('gives a slow read of the cache what was stored meanwhile', async () => {
+  const cache = cacheOn(storeWith({}));
+  const [read] = await Promise.all([cache.get('places'), cache.set('places', 'downloaded')]);
+  expect(read).toBe('downloaded');
 });
