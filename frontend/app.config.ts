@@ -89,6 +89,7 @@ const config: ExpoConfig = {
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: androidMapsKey }],
+    './plugins/withBackgroundService',
     './plugins/withSocialAppQueries',
     'expo-background-task',
     'expo-mail-composer',

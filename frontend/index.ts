@@ -1,8 +1,8 @@
 import 'react-native-get-random-values';
 import '@/config/validation';
 // Background tasks must be defined before their events arrive, with no screen mounted.
+import '@/services/background/periodicTask';
 import '@/services/escort/trackingTask';
-import '@/services/outbox/backgroundSending';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { watchForUpgrades } from '@/services/device/upgrade';

@@ -3,10 +3,10 @@ import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
+import '@/services/background/periodicTask';
 import { photoFiles } from '@/services/media/photoFiles';
 import { UnusablePhoto } from '@/services/media/types';
 import { notifier } from '@/services/notifications/notifier';
-import '@/services/outbox/backgroundSending';
 import { outboxOf } from '@/services/outbox/deviceOutbox';
 import { queued, queuedReportSchema } from '@/services/outbox/item';
 import { keyValue } from '@/services/storage/keyValue';
@@ -20,6 +20,7 @@ jest.mock('axios', () => {
   return jest.requireActual('axios');
 });
 jest.mock('expo-file-system', () => require('./support/memoryFileSystem'));
+jest.mock('@/services/live/deviceLive', () => ({ catchUpNow: async () => {} }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({ BackgroundTaskResult: { Success: 1 } }));
 jest.mock('expo-secure-store', () => ({

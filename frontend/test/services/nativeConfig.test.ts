@@ -1,5 +1,5 @@
 import { execSync } from 'node:child_process';
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { beforeAll, expect, it } from 'vitest';
 import { CHANNELS } from '@/services/notifications/channels';
 
@@ -30,11 +30,13 @@ it('asks Android for the camera, background location and exact alarms, and strik
     'CAMERA',
     'FOREGROUND_SERVICE',
     'FOREGROUND_SERVICE_LOCATION',
+    'FOREGROUND_SERVICE_SPECIAL_USE',
     'INTERNET',
     'MODIFY_AUDIO_SETTINGS',
     'SCHEDULE_EXACT_ALARM',
     'USE_EXACT_ALARM',
     'VIBRATE',
+    'WAKE_LOCK',
   ]);
   expect(named(true)).toEqual([
     'READ_EXTERNAL_STORAGE',
@@ -42,6 +44,28 @@ it('asks Android for the camera, background location and exact alarms, and strik
     'SYSTEM_ALERT_WINDOW',
     'WRITE_EXTERNAL_STORAGE',
   ]);
+});
+
+it('gives the background library’s service a type with no time limit, and the reason that the store reviews', () => {
+  const library = readFileSync('node_modules/react-native-background-actions/android/src/main/AndroidManifest.xml');
+  const [, pack, name] = /package="([^"]+)".*<service android:name="([^"]+)"/s.exec(String(library));
+  expect(android.manifest.manifest.application[0].service.filter(({ $ }) => $['android:name'] === pack + name)).toEqual(
+    [
+      {
+        $: { 'android:name': pack + name, 'android:exported': 'false', 'android:foregroundServiceType': 'specialUse' },
+        property: [
+          {
+            $: {
+              'android:name': 'android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE',
+              'android:value': expect.stringContaining('on duty'),
+            },
+          },
+        ],
+      },
+    ],
+  );
+  // The library refuses to start without the drawable that this icon becomes.
+  expect(JSON.stringify(android.manifest)).toContain('@drawable/notification_icon');
 });
 
 it('gives iOS reasons for the camera, photos, location and the linked motion library, and warns of the battery', () => {

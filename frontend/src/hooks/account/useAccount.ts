@@ -14,7 +14,7 @@ export function useAccount(): Account {
   return account;
 }
 
-export function useRename(): UseMutationResult<User, Error, { displayName: string }> {
+export function useChangeProfile(): UseMutationResult<User, Error, { displayName?: string; mailReplies?: boolean }> {
   return useMutation({
     mutationFn: (body) => api('updateMe', { body }),
     onSuccess: async (user) => {

@@ -6,10 +6,10 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { FormField } from '@/components/common/Field';
 import { Welcome } from '@/components/common/Welcome';
-import { useRename } from '@/hooks/account/useAccount';
+import { useChangeProfile } from '@/hooks/account/useAccount';
 
 export function NameScreen(): ReactElement {
-  const rename = useRename();
+  const rename = useChangeProfile();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(profileRequest),
     defaultValues: { displayName: '' },

@@ -5,11 +5,11 @@ import { useForm } from 'react-hook-form';
 import { Button } from '@/components/common/Button';
 import { FormField } from '@/components/common/Field';
 import { Sheet } from '@/components/common/Sheet';
-import { useAccount, useRename } from '@/hooks/account/useAccount';
+import { useAccount, useChangeProfile } from '@/hooks/account/useAccount';
 
 export function RenameSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { displayName } = useAccount().user;
-  const rename = useRename();
+  const rename = useChangeProfile();
   const { control, handleSubmit } = useForm({ resolver: zodResolver(profileRequest), defaultValues: { displayName } });
   const save = handleSubmit((body) => rename.mutate(body, { onSuccess: onClose }));
   return (

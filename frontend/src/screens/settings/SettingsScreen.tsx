@@ -12,6 +12,7 @@ import { changePreferences } from '@/store/sessionStore';
 import { DeleteAccountSheet, EndEscortFirst, SignOutSheet } from './LeavingSheets';
 import { MissingPermissions } from './MissingPermissions';
 import { RenameSheet } from './RenameSheet';
+import { WhileClosed } from './WhileClosed';
 
 function OpenSheet({ name, onClose }: { name: SheetName; onClose: () => void }): ReactElement {
   const escort = useWalk();
@@ -51,6 +52,8 @@ export function SettingsScreen(): ReactElement {
         )}
         <ListRow icon="add" title="Join another organization" onPress={() => navigation.navigate('JoinAnother')} />
       </Card>
+
+      <WhileClosed />
 
       <SectionLabel>Preferences</SectionLabel>
       <Card>

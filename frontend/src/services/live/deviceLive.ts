@@ -7,6 +7,7 @@ import { inBackground } from '@/utils/inBackground';
 import type { Unsubscribe } from '@/utils/signal';
 import { api } from '../api/api';
 import { createQueryClient, keepOnDisk } from '../api/serverCache';
+import { stayReachable } from '../background/stayReachable';
 import { deskSound } from '../device/deskSound';
 import { serverClock } from '../device/deviceServerClock';
 import { inForeground } from '../device/foreground';
@@ -15,7 +16,7 @@ import { escortClientOf } from '../escort/deviceEscortClient';
 import { keepRetryingPresses } from '../escort/pressRetries';
 import { isHeld } from '../escort/walk';
 import { notifier } from '../notifications/notifier';
-import { deliverNotice, recallNotice } from '../notifications/pushGateway';
+import { deliverNotice, noticesSettled, recallNotice } from '../notifications/pushGateway';
 import { outboxOf } from '../outbox/deviceOutbox';
 import { keepSending } from '../outbox/keepSending';
 import { currentSession, saveSession } from '../session/credentials';
@@ -33,6 +34,15 @@ interface Running {
 
 /** The signed-in account's cache and catch-up, once they are ready. */
 export const running = createStore<Running | null>(() => null);
+
+let starting: Promise<void> | undefined;
+
+/** For a background task, which may have started the process: resolves once the news is in the system's tray. */
+export async function catchUpNow(): Promise<void> {
+  await starting;
+  await running.getState()?.live.catchUp();
+  await noticesSettled();
+}
 
 function startFor({ token, user: { id: userId } }: Session, queryClient: QueryClient): Promise<Live> {
   const escort = escortClientOf(userId);
@@ -68,6 +78,7 @@ export function goLive(session: Session): Unsubscribe {
   const cacheFilled = Promise.allSettled([restored]);
   const stops = [
     stopSaving,
+    stayReachable(outboxOf(userId), queryClient),
     keepSending(outboxOf(userId), queryClient, cacheFilled),
     keepRetryingPresses(escortClientOf(userId)),
   ];
@@ -85,7 +96,7 @@ export function goLive(session: Session): Unsubscribe {
     );
     running.setState({ userId, queryClient, live });
   }
-  inBackground(start());
+  inBackground((starting = start()));
 
   return () => {
     stopped = true;

@@ -25,7 +25,19 @@ export const pushGateway: PushGateway = {
 };
 
 /** Keeps a notice and its recall in order, though both wait for the disk or the system. */
-const inTurn = createTurns();
+const turns = createTurns();
+const underWay = new Set<Promise<unknown>>();
+
+function inTurn(name: string, work: () => Promise<void>): Promise<void> {
+  const done = turns(name, work).finally(() => underWay.delete(done));
+  underWay.add(done);
+  return done;
+}
+
+/** Resolves once the system has each notice and recall so far. A background task must not end before. */
+export async function noticesSettled(): Promise<void> {
+  while (underWay.size > 0) await Promise.allSettled(underWay);
+}
 
 async function isMuted({ channel, failure }: Notice): Promise<boolean> {
   if (failure || (channel !== 'alerts' && channel !== 'updates')) return false;
@@ -40,6 +52,15 @@ export function deliverNotice(notice: Notice): void {
     inBackground(inTurn(notice.id, () => notifier.show(notice)));
   };
   inBackground(inTurn('notices', deliver));
+}
+
+/** Has the system show a notice later, unless it is recalled. The preference does not mute it. */
+export function scheduleNotice(notice: Notice, afterMs: number): void {
+  const userId = currentSession.getState()?.user.id;
+  const schedule = async (): Promise<void> => {
+    if (currentSession.getState()?.user.id === userId) await notifier.show(notice, afterMs);
+  };
+  inBackground(inTurn('notices', () => Promise.resolve(inBackground(inTurn(notice.id, schedule)))));
 }
 
 export const onNoticeWithdrawn = withdrawn.listen;

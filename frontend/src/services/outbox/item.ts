@@ -120,6 +120,11 @@ export function isOnServer({ delivered, photos }: QueuedReport): boolean {
   return delivered !== null && photos.every(({ attached }) => attached);
 }
 
+/** Whether it has more to send that does not wait for the user. */
+export function isBeingSent(item: QueuedReport): boolean {
+  return stepsLeft(item).length > 0;
+}
+
 export function isFinished(item: QueuedReport, now: number): boolean {
   return isOnServer(item) && stepsLeft(item).length === 0 && now >= item.wantsFixUntil;
 }

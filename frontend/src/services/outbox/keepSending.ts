@@ -4,8 +4,6 @@ import type { Unsubscribe } from '@/utils/signal';
 import { inForeground } from '../device/foreground';
 import { onNetworkChange } from '../device/network';
 import { connection } from '../websocket/realtime';
-import { setBackgroundSending } from './backgroundSending';
-import { isOnServer } from './item';
 import type { Outbox } from './outbox';
 import { showDelivered } from './showDelivered';
 import { watchServer } from './watchServer';
@@ -13,17 +11,12 @@ import { watchServer } from './watchServer';
 /** Sends whenever there is reason to think that it will work, and shows the screens what the server confirms. */
 export function keepSending(outbox: Outbox, queryClient: QueryClient, cacheFilled: Promise<unknown>): Unsubscribe {
   const sendIf = (promising: boolean): void => void (promising && inBackground(outbox.sendNow()));
-  let registered: boolean | undefined;
   const stops = [
     connection.subscribe((state) => sendIf(state === 'online' || state === 'polling')),
     onNetworkChange(sendIf),
     inForeground.subscribe(sendIf),
     showDelivered(outbox, queryClient, cacheFilled),
     watchServer(outbox, queryClient),
-    outbox.items.subscribe((items = []) => {
-      const waiting = items.some((item) => !isOnServer(item));
-      if (waiting !== registered) inBackground(setBackgroundSending((registered = waiting)));
-    }),
   ];
   sendIf(true);
   return () => stops.forEach((stop) => stop());

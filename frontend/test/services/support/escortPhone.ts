@@ -1,5 +1,6 @@
 import axios from 'axios';
 import { onTestFinished, vi } from 'vitest';
+import { backgroundActionsModule, backgroundTaskModule, expireBackgroundTime } from './phoneBackground';
 import { installTimers } from './phoneTimers';
 import { audioModule, notificationsModule, presentDue } from './phoneTray';
 
@@ -20,6 +21,11 @@ function newHardware(serverUrl, os) {
     stalled: false,
     /** False when only approximate location is allowed. */
     precise: true,
+    service: null,
+    periodicTask: null,
+    /** Doze, or suspension on iOS: only a service or a task has the network, and only a service keeps a socket. */
+    dozing: false,
+    tasksRunning: 0,
     notifications: [],
     channels: new Map(),
     ringerOn: true,
@@ -45,8 +51,15 @@ let phone;
 const tasks = {};
 let appStateListeners;
 
+const isCutOff = () => phone.dozing && !phone.service;
+
+async function runTask(name, body?) {
+  phone.tasksRunning++;
+  await tasks[name](body).finally(() => phone.tasksRunning--);
+}
+
 /** The native modules, with the refusals that their sources make. */
-function installSystem(live) {
+function installSystem(live, timers) {
   const accuracies = phone.os === 'ios' ? ['reduced', 'full'] : ['coarse', 'fine'];
   const granted = async () => ({
     granted: true,
@@ -64,7 +77,12 @@ function installSystem(live) {
     '@react-native-community/netinfo': { default: { configure() {}, addEventListener: () => () => {} } },
     'expo-notifications': notificationsModule(phone),
     'expo-audio': audioModule(phone),
-    'expo-background-task': { registerTaskAsync: async () => {}, unregisterTaskAsync: async () => {} },
+    'expo-background-task': backgroundTaskModule(phone),
+    'react-native-background-actions': backgroundActionsModule(phone, timers.thaw),
+    'react-native-get-random-values': {},
+    expo: { registerRootComponent() {} },
+    'expo-splash-screen': { preventAutoHideAsync: async () => {} },
+    '../../../App': { App: null },
     'expo-task-manager': { defineTask: (name, run) => (tasks[name] = run) },
     'expo-location': {
       Accuracy: { High: 4 },
@@ -111,16 +129,33 @@ function installSystem(live) {
         },
       },
     },
-    '@/services/media/photoFiles': { photoFiles: () => ({ erase: async () => {} }) },
+    '@/services/media/photoFiles': {
+      photoFiles: () => ({ erase: async () => {}, remove: async () => {}, prepare: () => phone.preparePhoto() }),
+    },
     '@/services/sharing/sharing': { sharing: { discardImage: async () => {} } },
     '@/services/storage/cacheStore': {
       cacheStore: { get: async () => null, set: async () => {}, clear: async () => {} },
     },
   };
   for (const [name, exports] of Object.entries(modules)) vi.doMock(name, () => exports);
+  vi.doMock('@/services/websocket/socket', async (original) => {
+    const { openSocket } = await original();
+    return {
+      openSocket: (url, token, listener) =>
+        openSocket(url, token, { ...listener, onEvent: (event) => isCutOff() || listener.onEvent(event) }),
+    };
+  });
+  vi.doMock('@/services/session/lifecycle', async (original) => {
+    const { followSessions } = await original();
+    return { followSessions: () => (phone.stopApp = followSessions()) };
+  });
   if (live) vi.doUnmock('@/services/live/deviceLive');
   else
-    vi.doMock('@/services/live/deviceLive', () => ({ goLive: () => () => {}, running: { subscribe: () => () => {} } }));
+    vi.doMock('@/services/live/deviceLive', () => ({
+      goLive: () => () => {},
+      catchUpNow: async () => {},
+      running: { subscribe: () => () => {} },
+    }));
 }
 
 /**
@@ -131,13 +166,12 @@ export async function createEscortPhone(server, { token, user }, { os = 'android
   phone = newHardware(server.url, os);
   let now = Date.now();
   vi.spyOn(Date, 'now').mockImplementation(() => now);
-  const timers = installTimers(() => phone.appState !== 'active');
-  let stopApp;
+  const timers = installTimers(() => phone.appState !== 'active' && !phone.service);
   let fixedAt = now;
   axios.interceptors.request.clear();
   axios.interceptors.response.clear();
   axios.interceptors.request.use((request) => {
-    if (!phone.signal) throw new Error('No signal.');
+    if (!phone.signal || (isCutOff() && phone.tasksRunning === 0)) throw new Error('No signal.');
     phone.requests.push({ to: request.url.split('/').at(-1), body: request.data });
     return request;
   });
@@ -149,13 +183,16 @@ export async function createEscortPhone(server, { token, user }, { os = 'android
   });
 
   function kill() {
-    stopApp?.();
+    phone.stopApp?.();
+    phone.service = phone.serviceStarting = null;
     timers.kill();
   }
   onTestFinished(kill);
 
   function setAppState(state) {
     phone.appState = state;
+    if (state === 'active') phone.dozing = false;
+    else phone.pocketedAt = now;
     for (const listener of appStateListeners) listener(state);
     if (state === 'active') timers.thaw();
   }
@@ -165,9 +202,9 @@ export async function createEscortPhone(server, { token, user }, { os = 'android
     kill();
     vi.resetModules();
     phone.appState = appState;
-    installSystem(live);
-    await import('@/services/escort/trackingTask');
-    stopApp = (await import('@/services/session/lifecycle')).followSessions();
+    if (appState === 'active') phone.dozing = false;
+    installSystem(live, timers);
+    await import('../../../index');
     const { escortClientOf } = await import('@/services/escort/deviceEscortClient');
     phone.escort = () => escortClientOf(user.id);
     phone.app = {
@@ -185,12 +222,13 @@ export async function createEscortPhone(server, { token, user }, { os = 'android
       if (phone.level > 0) phone.level = Math.max(0, phone.level - pctPerHour / 100 / 720);
       await server.advance(0);
       presentDue(phone);
+      expireBackgroundTime(phone);
       const still = metresPerSecond === 0 && phone.registration?.distanceInterval !== 0;
       const silent = still || phone.stalled || (!phone.precise && now - fixedAt < COARSE.everyMs);
       if (phone.registration && phone.level !== 0 && !silent) {
         fixedAt = now;
         const coords = { latitude: phone.lat(), longitude: START.lon, accuracy: phone.precise ? 8 : COARSE.accuracyM };
-        await tasks['escort-tracking']({ data: { locations: [{ coords, timestamp: now }] }, error: null });
+        await runTask('escort-tracking', { data: { locations: [{ coords, timestamp: now }] }, error: null });
       }
       await afterFix();
     }
@@ -201,6 +239,15 @@ export async function createEscortPhone(server, { token, user }, { os = 'android
   return Object.assign(phone, {
     launch,
     walk,
+    /** Lets time pass at one stroke, and runs the app's timers that fall due, unless they are frozen. */
+    async wait(ms) {
+      now += ms;
+      await server.advance(0);
+      presentDue(phone);
+      expireBackgroundTime(phone);
+      timers.runDue();
+    },
+    runPeriodicTask: () => runTask(phone.periodicTask),
     pocket: () => setAppState('background'),
     takeOut: () => setAppState('active'),
     /** Gives the function that lets the reply through. */
