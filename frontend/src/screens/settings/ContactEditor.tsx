@@ -1,6 +1,6 @@
 import { DAY } from '@campus/domain/rules/time';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { ErrorCallout } from '@/components/common/Callout';
 import { Card } from '@/components/common/Card';
@@ -21,12 +21,14 @@ export function ContactEditor({ contact, onClose }: { contact?: Contact; onClose
     saved: { name: contact?.name ?? '', phone: contact?.phone ?? '', email: contact?.email ?? '' },
   });
   const { control, handleSubmit } = form;
+  // Made once, so that saving again after a failure adds no second contact.
+  const [id] = useState(() => contact?.id ?? newClientId());
   const close = (): void => {
     discard();
     onClose();
   };
   const save = handleSubmit((fields) =>
-    change.mutate({ save: { ...fields, id: contact?.id ?? newClientId() } }, { onSuccess: close }),
+    change.mutate({ save: { ...fields, id } }, { onSuccess: close }),
   );
   return (
     <Card raised>

@@ -3,6 +3,7 @@ import { newClientId } from '@/utils/ids';
 import { createSignal } from '@/utils/signal';
 import { currentSession } from '../session/credentials';
 import { readPreferences } from '../session/preferences';
+import { goOnUnsaved } from '../storage/failures';
 import { keyValue } from '../storage/keyValue';
 import { createTurns } from '../storage/turns';
 import { notifier } from './notifier';
@@ -17,7 +18,7 @@ const withdrawn = createSignal<string>();
 export const pushGateway: PushGateway = {
   register: async () => {
     const token = (await keyValue.get(TOKEN_KEY)) ?? `socket:${newClientId()}`;
-    await keyValue.set(TOKEN_KEY, token);
+    await keyValue.set(TOKEN_KEY, token).catch(goOnUnsaved);
     return token;
   },
   onReceive: received.listen,
