@@ -114,6 +114,7 @@ const ROUTE_ACCESS: Record<RouteName, [string, (s: Setting) => Input | Promise<I
   amendReport: [OWNER, (s) => s.report({ expectedPhotos: 1 })],
   deleteReport: [OWNER, (s) => s.report()],
   changeStatus: [DESK, (s) => s.report({ status: 'acknowledged' })],
+  setUrgency: [DESK, (s) => s.report({ urgent: true })],
   handOverReport: [DESK, (s) => s.report({ destination: 'facilities' })],
   markReportSeen: [BOTH_SIDES, (s) => s.report({})],
   attachPhoto: [OWNER, async (s) => s.report(await s.upload())],

@@ -47,3 +47,18 @@ test('a passkey and a sign-in code from the release still sign in', async () => 
   const byCode = await server.signedOut.call('verifyCode', { body: released.pendingCode });
   expect(byCode.user.displayName).toBe('Ada Admin');
 });
+
+test('the released suggestions that tell of danger become urgent, and all get their icons', () => {
+  const traits = migrated.categories.map(({ name, icon, urgent, urgentPhrases }) => [
+    name,
+    [icon, urgent, urgentPhrases],
+  ]);
+  expect(Object.fromEntries(traits)).toMatchObject({
+    'Threat or assault': ['front-hand', 1, '[]'],
+    Medical: ['medical-services', 1, '[]'],
+    'Fire or hazard': ['local-fire-department', 1, '[]'],
+    'Suspicious person': ['visibility', 0, '["Someone is following me"]'],
+    'Theft or damage': ['lock-open', 0, '["A theft is happening now"]'],
+    'Glace 🧊': ['report', 0, '[]'],
+  });
+});

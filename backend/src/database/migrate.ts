@@ -3,6 +3,7 @@ import { StartupError } from '../config/settings';
 import { initial } from './migrations/001-initial';
 import { readMarks } from './migrations/002-read-marks';
 import { replyMail } from './migrations/003-reply-mail';
+import { urgency } from './migrations/004-urgency';
 import type { Db } from './tables';
 
 /** Append only: a released migration never changes. */
@@ -10,6 +11,7 @@ const MIGRATIONS: Record<string, typeof initial> = {
   '001-initial': initial,
   '002-read-marks': readMarks,
   '003-reply-mail': replyMail,
+  '004-urgency': urgency,
 };
 
 /** After a failure, close the database: that rolls back. */

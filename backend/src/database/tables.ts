@@ -1,4 +1,5 @@
 import type { Destination, Role, Side } from '@campus/domain/rules/access';
+import type { CategoryIcon } from '@campus/domain/rules/categoryIcons';
 import type { ReportStatus } from '@campus/domain/rules/status';
 import type { Severity } from '@campus/domain/schemas/alert';
 import type { Escort } from '@campus/domain/schemas/escort';
@@ -16,6 +17,8 @@ export interface UserRow {
   displayName: string;
   named: Flag;
   mailReplies: Flag;
+  phone: string | null;
+  responderNote: string | null;
   createdAt: number;
 }
 
@@ -47,8 +50,11 @@ export interface CategoryRow {
   name: string;
   defaultDestination: Destination;
   active: Flag;
-  /** JSON. */
+  icon: CategoryIcon;
+  urgent: Flag;
+  /** Both are JSON. */
   phrases: string;
+  urgentPhrases: string;
   position: number;
 }
 
@@ -74,6 +80,7 @@ export interface ReportRow {
   categoryId: string;
   destination: Destination;
   status: StoredStatus;
+  urgent: Flag;
   /** The queue's order, ascending. */
   queueRank: number;
   text: string;

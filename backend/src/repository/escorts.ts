@@ -2,7 +2,12 @@ import type { Page } from '@campus/domain/schemas/common';
 import type { Db, EscortRow, PointRow } from '../database/tables';
 import { fetchPage, NUMBER_THEN_ID, TWO_NUMBERS, type Order, type PageRequest } from './paging';
 
-export type NamedEscort = EscortRow & { userName: string | null; acknowledgedBy: string | null };
+export type NamedEscort = EscortRow & {
+  userName: string | null;
+  acknowledgedBy: string | null;
+  walkerPhone?: string | null;
+  responderNote?: string | null;
+};
 
 const CONSOLE: Order = { by: ['escorts.watchRank', 'escorts.id'], cursor: NUMBER_THEN_ID };
 const NEWEST_FIRST: Order = { by: ['escorts.startedAt', 'escorts.id'], cursor: NUMBER_THEN_ID, descending: true };
@@ -14,7 +19,8 @@ function escorts(db: Db) {
     .leftJoin('users as walker', 'walker.id', 'escorts.userId')
     .leftJoin('users as officer', 'officer.id', 'escorts.acknowledgedById')
     .selectAll('escorts')
-    .select(['walker.displayName as userName', 'officer.displayName as acknowledgedBy']);
+    .select(['walker.displayName as userName', 'officer.displayName as acknowledgedBy'])
+    .select(['walker.phone as walkerPhone', 'walker.responderNote']);
 }
 
 const watched = (db: Db, orgIds: string[]) =>

@@ -1,14 +1,20 @@
-import { isSecurityStaff, ROLES } from '@campus/domain/rules/access';
+import { ROLES, worksAt, type Destination } from '@campus/domain/rules/access';
 import { sql } from 'kysely';
 import type { Db, MailRow } from '../database/tables';
 
 interface Topic {
   id: string;
   orgId: string;
+  desk?: Destination;
 }
 
-/** An alert goes to every member, a reply to its reporter if they asked for that, and the rest to the security desk. */
-export async function queueMail(tx: Db, kind: MailRow['kind'], { id, orgId }: Topic, now: number): Promise<void> {
+/** An alert goes to every member, a reply to its reporter if they asked for that, and the rest to their desk. */
+export async function queueMail(
+  tx: Db,
+  kind: MailRow['kind'],
+  { id, orgId, desk = 'security' }: Topic,
+  now: number,
+): Promise<void> {
   const members = tx
     .selectFrom('memberships')
     .select([
@@ -28,7 +34,7 @@ export async function queueMail(tx: Db, kind: MailRow['kind'], { id, orgId }: To
   const recipients =
     kind === 'reply'
       ? members.where('userId', 'in', askingReporter)
-      : members.where('role', 'in', kind === 'alert' ? ROLES : ROLES.filter(isSecurityStaff));
+      : members.where('role', 'in', kind === 'alert' ? ROLES : ROLES.filter((role) => worksAt(role, desk)));
   await tx
     .insertInto('mail_queue')
     .columns(['kind', 'topicId', 'userId', 'attempts', 'dueAt'])
@@ -51,7 +57,7 @@ export function takeDueTopics(tx: Db, kind: Exclude<MailRow['kind'], 'alarm'>, n
         .updateTable('reports')
         .set({ escalateAt: null })
         .where('escalateAt', '<=', now)
-        .returning(['id', 'orgId'])
+        .returning(['id', 'orgId', 'destination as desk'])
         .execute()
     : tx.updateTable('alerts').set({ mailAt: null }).where('mailAt', '<=', now).returning(['id', 'orgId']).execute();
 }

@@ -1,6 +1,7 @@
 import type { Destination, Side } from '@campus/domain/rules/access';
 import { OPEN_STATUSES } from '@campus/domain/rules/status';
 import type { Page } from '@campus/domain/schemas/common';
+import type { UrgentReport } from '@campus/domain/schemas/news';
 import { sql } from 'kysely';
 import type { Db, StoredStatus } from '../database/tables';
 import { contains, fetchPage, NUMBER_THEN_ID, seek, type Order, type PageRequest } from './paging';
@@ -59,6 +60,26 @@ export function pageQueue(db: Db, selection: ReportSelection, page: PageRequest)
   );
   const merged = sql<{ id: string; queueRank: number }>`(${sql.join(heads, sql` union all `)})`.as('reports');
   return fetchPage(db.selectFrom(merged).selectAll(), QUEUE, { limit: page.limit });
+}
+
+/** Oldest first. */
+export function waitingUrgentReports(
+  db: Db,
+  orgId: string,
+  desks: readonly Destination[],
+  limit: number,
+): Promise<(Omit<UrgentReport, 'createdAt'> & { createdAt: number })[]> {
+  return db
+    .selectFrom('reports')
+    .innerJoin('categories', 'categories.id', 'reports.categoryId')
+    .select(['reports.id as reportId', 'reports.orgId', 'name as categoryName', 'text', 'address', 'createdAt'])
+    .where('reports.orgId', '=', orgId)
+    .where('destination', 'in', desks)
+    .where('status', '=', 'submitted')
+    .where('queueRank', '<', 0)
+    .orderBy('queueRank')
+    .limit(limit)
+    .execute();
 }
 
 export async function tallyReports(

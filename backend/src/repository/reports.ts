@@ -1,14 +1,29 @@
+import { OPEN_STATUSES } from '@campus/domain/rules/status';
 import { foldForSearch } from '@campus/domain/rules/text';
 import type { Db, ReportChangeRow, ReportRow } from '../database/tables';
 
 export type ReportFields = Omit<ReportRow, 'queueRank' | 'search'>;
-export type NamedReport = ReportFields & { categoryName: string; reporterName: string | null };
+export type NamedReport = ReportFields & {
+  categoryName: string;
+  reporterName: string | null;
+  reporterPhone: string | null;
+  responderNote: string | null;
+};
 export type NamedChange = ReportChangeRow & { byName: string | null };
 
-/** Waiting reports rank by arrival, and all others after them, the latest change first. */
-function derived({ status, createdAt, updatedAt, text, address, locationNote }: ReportFields) {
+/**
+ * Four bands: urgent and waiting, urgent and open, waiting, the rest. The urgent ones are below zero.
+ * Waiting reports rank by arrival, and the others by their latest change.
+ */
+function queueRankOf({ status, urgent, createdAt, updatedAt }: ReportFields): number {
+  if (status === 'submitted') return urgent ? createdAt - Number.MAX_SAFE_INTEGER : createdAt;
+  return urgent && OPEN_STATUSES.some((open) => open === status) ? -updatedAt : Number.MAX_SAFE_INTEGER - updatedAt;
+}
+
+function derived(report: ReportFields) {
+  const { text, address, locationNote } = report;
   return {
-    queueRank: status === 'submitted' ? createdAt : Number.MAX_SAFE_INTEGER - updatedAt,
+    queueRank: queueRankOf(report),
     search: foldForSearch([text, address, locationNote].join('\n')),
   };
 }
@@ -20,6 +35,7 @@ export function findReports(db: Db, ids: string[]): Promise<NamedReport[]> {
     .leftJoin('users', 'users.id', 'reports.reporterId')
     .selectAll('reports')
     .select(['categories.name as categoryName', 'users.displayName as reporterName'])
+    .select(['users.phone as reporterPhone', 'users.responderNote'])
     .where('reports.id', 'in', ids)
     .execute();
 }

@@ -20,6 +20,7 @@ export const reportHandlers = {
   changeStatus: (context, { caller, params, body }) => desk.changeStatus(context, caller, params.id, body),
   handOverReport: (context, { caller, params, body }) =>
     desk.handOverReport(context, caller, params.id, body.destination),
+  setUrgency: (context, { caller, params, body }) => desk.setUrgency(context, caller, params.id, body.urgent),
   markReportSeen: (context, { caller, params, body }) => markReportSeen(context, caller, params.id, body ?? {}),
   listMessages: (context, { caller, params, query }) => messages.listMessages(context, caller, params.id, query),
   postMessage: (context, { caller, params, body }) => messages.postMessage(context, caller, params.id, body),

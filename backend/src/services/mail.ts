@@ -1,4 +1,4 @@
-import { isSecurityStaff } from '@campus/domain/rules/access';
+import { worksAt, type Destination } from '@campus/domain/rules/access';
 import { retryDelayMs } from '@campus/domain/rules/delivery';
 import { MINUTE } from '@campus/domain/rules/time';
 import type { MailRow } from '../database/tables';
@@ -10,20 +10,31 @@ import { findMember } from '../repository/members';
 import { findOrgBy } from '../repository/orgs';
 import { findReports } from '../repository/reports';
 import type { Context } from './context';
+import { needsEscalation } from './reports/escalation';
 import { readStateOf } from './reports/readState';
 
 const LEASE_MS = 2 * MINUTE;
 /** About a day of retries. */
 const MAX_ATTEMPTS = 150;
 
+interface Words {
+  orgId: string;
+  /** Only those who work there get it. */
+  desk?: Destination;
+  subject: string;
+  text: string;
+  path: string;
+}
+
 /** Nothing, once the matter is dealt with. Only an alert's mail holds more than a link. */
-async function wordsFor({ db, clock }: Context, { kind, topicId }: MailRow) {
+async function wordsFor({ db, clock }: Context, { kind, topicId }: MailRow): Promise<Words | undefined> {
   if (kind === 'report') {
     const [report] = await findReports(db, [topicId]);
-    if (report?.status !== 'submitted' || report.destination !== 'security') return undefined;
+    if (!report || !needsEscalation(report)) return undefined;
     return {
       orgId: report.orgId,
-      subject: 'A security report is waiting',
+      desk: report.destination,
+      subject: report.urgent ? 'An urgent report is waiting' : 'A security report is waiting',
       text: 'Nobody has acknowledged it yet.',
       path: `/console/reports/${topicId}`,
     };
@@ -38,6 +49,7 @@ async function wordsFor({ db, clock }: Context, { kind, topicId }: MailRow) {
     if (escort?.status !== 'alarm' || escort.acknowledgedAt !== null) return undefined;
     return {
       orgId: escort.orgId,
+      desk: 'security',
       subject: 'An escort alarm needs a response',
       text: 'Nobody has acknowledged it yet.',
       path: '/console/escorts',
@@ -57,8 +69,7 @@ async function letterFor(context: Context, mail: MailRow): Promise<Letter | unde
   const words = await wordsFor(context, mail);
   const member = words && (await findMember(context.db, words.orgId, mail.userId));
   const org = member && (await findOrgBy(context.db, 'id', member.orgId));
-  const forStaff = mail.kind === 'report' || mail.kind === 'alarm';
-  if (!org || (forStaff && !isSecurityStaff(member.role))) return undefined;
+  if (!org || (words.desk && !worksAt(member.role, words.desk))) return undefined;
   return {
     to: member.email,
     subject: `${words.subject} (${org.name})`,

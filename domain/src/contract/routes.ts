@@ -68,6 +68,7 @@ export const ROUTES = {
   deleteReport: { method: 'DELETE', path: '/reports/:id', params, summary: 'Withdraw a submitted report' },
   changeStatus: { method: 'POST', path: '/reports/:id/status', params, body: report.statusChange, response: aReport, summary: 'Set the next status' },
   handOverReport: { method: 'POST', path: '/reports/:id/handover', params, body: report.handover, summary: 'Hand a report to the other desk' },
+  setUrgency: { method: 'POST', path: '/reports/:id/urgency', params, body: report.urgencyChange, response: aReport, summary: 'Raise or lower a report’s urgency' },
   markReportSeen: { method: 'POST', path: '/reports/:id/seen', params, body: report.seenRequest, summary: 'Say that the thread is on a visible screen' },
   attachPhoto: { method: 'POST', path: '/reports/:id/photos', params, body: report.photoAttachment, response: aReport, summary: 'Attach a photo that follows its report' },
   listMessages: { method: 'GET', path: '/reports/:id/messages', params, query: pageQuery, response: pageOf(report.messageSchema), summary: 'List messages, oldest first' },

@@ -2,6 +2,7 @@
 export const LIMITS = {
   email: 254,
   displayName: 60,
+  responderNote: 200,
   orgName: 80,
   joinCode: 8,
   categoryName: 40,

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../rules/limits';
-import { emailSchema, idSchema, instant, requiredText } from './common';
+import { emailSchema, idSchema, instant, PHONE_HINT, phoneSchema, requiredText, typedText } from './common';
 
 export const userSchema = z.object({
   id: idSchema,
@@ -8,8 +8,12 @@ export const userSchema = z.object({
   displayName: z.string(),
   /** False while `displayName` is only the start of the email address. */
   named: z.boolean(),
-  /** The user is mailed a link when staff answer and they do not look. Absent from a session that 0.1.0 stored. */
+  // The next three are absent from a session that 0.1.0 stored.
+  /** The user is mailed a link when staff answer and they do not look. */
   mailReplies: z.boolean().optional(),
+  phone: z.string().nullish(),
+  /** What responders should know, such as "deaf" or an allergy. */
+  responderNote: z.string().nullish(),
   createdAt: instant,
 });
 export type User = z.infer<typeof userSchema>;
@@ -29,8 +33,14 @@ export const verifyRequest = z.object({
 
 export const profileRequest = z.object({ displayName: requiredText('Your name', LIMITS.displayName) });
 
+/** Security staff see these on named reports and on alarms. Null or an empty text removes one. */
+export const callerDetails = z.object({
+  phone: z.union([z.literal(''), phoneSchema], PHONE_HINT).nullable(),
+  responderNote: typedText('The note', LIMITS.responderNote).trim().nullable(),
+});
+
 export const profileChange = profileRequest
-  .extend({ mailReplies: z.boolean() })
+  .extend({ mailReplies: z.boolean(), ...callerDetails.shape })
   .partial()
   .refine((change) => Object.keys(change).length > 0, { path: ['displayName'], error: 'Your name is required.' });
 

@@ -52,10 +52,11 @@ export const emailSchema = z
   .max(LIMITS.email, 'That email address is too long.')
   .regex(z.regexes.html5Email, 'Enter an email address like name@example.edu.');
 
+export const PHONE_HINT = 'Enter a phone number with digits, such as +1 604 555 0100.';
 export const phoneSchema = z
   .string()
   .trim()
-  .regex(/^\+?(?:[ ().\-/]{0,3}\d){2,18}\)?$/, 'Enter a phone number with digits, such as +1 604 555 0100.');
+  .regex(/^\+?(?:[ ().\-/]{0,3}\d){2,18}\)?$/, PHONE_HINT);
 
 export const pageQuery = z.object({
   cursor: z.string().max(512).optional(),

@@ -23,6 +23,9 @@ const alarmSchema = z.object({
   closedAt: instant.nullable(),
   /** Staff only. */
   note: z.string().nullable(),
+  /** Staff only, and absent from a walk that 0.1.0 stored. */
+  walkerPhone: z.string().nullish(),
+  responderNote: z.string().nullish(),
 });
 
 export const escortSchema = z.object({

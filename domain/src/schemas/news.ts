@@ -27,6 +27,17 @@ const reportNewsSchema = z.discriminatedUnion('kind', [
 ]);
 export type ReportNews = z.infer<typeof reportNewsSchema>;
 
+const urgentReportSchema = z.object({
+  reportId: idSchema,
+  orgId: idSchema,
+  categoryName: z.string(),
+  /** Its start. */
+  text: z.string(),
+  address: z.string().nullable(),
+  createdAt: instant,
+});
+export type UrgentReport = z.infer<typeof urgentReportSchema>;
+
 /** All that a device must tell its user of, in every organization. */
 export const newsSchema = z.object({
   serverTime: instant,
@@ -38,6 +49,8 @@ export const newsSchema = z.object({
   escortId: idSchema.nullable(),
   /** Unacknowledged ones at the caller's security desks. */
   alarms: z.array(escortSchema),
+  /** Unacknowledged urgent reports at the caller's desks, oldest first, read or not. */
+  urgent: z.array(urgentReportSchema),
   /** Of the caller's own reports, then of their desks, each newest first. */
   reports: z.array(reportNewsSchema),
   /** Set when the desks' news is cut short: that from this time and before was left out. */

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { CATEGORY_ICONS, DEFAULT_CATEGORY_ICON } from '../rules/categoryIcons';
 import { LIMITS } from '../rules/limits';
 import {
   destinationSchema,
@@ -10,6 +11,7 @@ import {
   roleSchema,
   typedText,
 } from './common';
+import { closedList } from './tolerance';
 
 export const organizationSchema = z.object({
   id: idSchema,
@@ -58,6 +60,8 @@ export const memberParams = z.object({ id: idSchema, userId: idSchema });
 export const memberQuery = pageQuery.extend({ q: typedText('The search', LIMITS.search).optional() });
 export const roleChange = z.object({ role: roleSchema });
 
+const categoryIcon = closedList(CATEGORY_ICONS, DEFAULT_CATEGORY_ICON);
+
 export const categorySchema = z.object({
   id: idSchema,
   orgId: idSchema,
@@ -65,16 +69,25 @@ export const categorySchema = z.object({
   defaultDestination: destinationSchema,
   active: z.boolean(),
   phrases: z.array(z.string()),
+  icon: categoryIcon,
+  /** Every report in it is urgent. */
+  urgent: z.boolean(),
+  /** A report in it is urgent if its text holds one of these. */
+  urgentPhrases: z.array(z.string()),
 });
 export type Category = z.infer<typeof categorySchema>;
+
+const phraseList = z
+  .array(requiredText('A phrase', LIMITS.phrase))
+  .max(LIMITS.phrasesPerCategory, `A category can have at most ${LIMITS.phrasesPerCategory} phrases.`);
 
 export const newCategory = z.object({
   name: requiredText('The name', LIMITS.categoryName),
   defaultDestination: destinationSchema,
-  phrases: z
-    .array(requiredText('A phrase', LIMITS.phrase))
-    .max(LIMITS.phrasesPerCategory, `A category can have at most ${LIMITS.phrasesPerCategory} phrases.`)
-    .optional(),
+  phrases: phraseList.optional(),
+  icon: categoryIcon.optional(),
+  urgent: z.boolean().optional(),
+  urgentPhrases: phraseList.optional(),
 });
 export const categoryChange = newCategory.extend({ active: z.boolean() }).partial();
 

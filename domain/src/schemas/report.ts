@@ -42,12 +42,16 @@ export const reportSchema = z.object({
   /** Null for staff when the name is hidden, and once the account is deleted. */
   reporterId: idSchema.nullable(),
   reporterName: z.string(),
+  /** These two are for security staff, on a named report. */
+  reporterPhone: z.string().nullable(),
+  responderNote: z.string().nullable(),
   /** The caller wrote this report. */
   mine: z.boolean(),
   anonymous: z.boolean(),
   categoryId: idSchema,
   categoryName: z.string(),
   destination: destinationSchema,
+  urgent: z.boolean(),
   text: z.string(),
   lat: z.number().nullable(),
   lon: z.number().nullable(),
@@ -110,6 +114,8 @@ export const newReport = z
     clientId: clientIdSchema,
     categoryId: z.string('Choose a category.').min(1, 'Choose a category.').pipe(idSchema),
     destination: destinationSchema.optional(),
+    /** Left out, it follows the category, or an urgent phrase in the text. */
+    urgent: z.boolean().optional(),
     text: reportText.nullish(),
     lat: latitude.nullish(),
     lon: longitude.nullish(),
@@ -172,6 +178,7 @@ export const reportCountsSchema = z.object({
 /** With `from`, the change is refused as a conflict if someone else acted first. */
 export const statusChange = z.object({ status: statusSchema, from: statusSchema.optional() });
 export const handover = z.object({ destination: destinationSchema });
+export const urgencyChange = z.object({ urgent: z.boolean() });
 export const photoAttachment = z.object({ fileRef: idSchema });
 
 /** Staff act as the reporter on a report of their own, unless they say that they are at the desk. */

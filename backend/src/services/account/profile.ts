@@ -6,7 +6,7 @@ import { saveMember, savePushToken, membershipsOf } from '../../repository/membe
 import { lockOrg } from '../../repository/orgs';
 import { reportersAnsweredBy } from '../../repository/reports';
 import { saveUser } from '../../repository/users';
-import { flag, type Db } from '../../database/tables';
+import { flag, type Db, type UserRow } from '../../database/tables';
 import { found } from '../organizations/access';
 import { rooms, type Caller, type Context } from '../context';
 import { userView } from './sessions';
@@ -32,28 +32,27 @@ export async function nameAnnouncer({ clock, realtime }: Context, tx: Db, userId
   };
 }
 
-async function rename(context: Context, caller: Caller, displayName: string): Promise<User> {
-  const { user, announce } = await context.db.transaction().execute(async (tx) => {
-    await lockOrgsOf(tx, caller.id);
-    const user = found(await saveUser(tx, caller.id, { displayName, named: 1 }));
-    for (const membership of await membershipsOf(tx, user.id))
-      await saveMember(tx, { ...membership, userId: user.id, displayName, email: user.email });
-    return { user, announce: await nameAnnouncer(context, tx, user.id) };
-  });
-  announce();
-  return userView(user);
-}
-
 export async function updateProfile(
   context: Context,
   caller: Caller,
-  { displayName, mailReplies }: z.output<typeof profileChange>,
+  { displayName, mailReplies, phone, responderNote }: z.output<typeof profileChange>,
 ): Promise<User> {
-  const user =
-    mailReplies === undefined
-      ? caller
-      : found(await saveUser(context.db, caller.id, { mailReplies: flag(mailReplies) }));
-  return displayName === undefined ? userView(user) : rename(context, caller, displayName);
+  const change: Partial<UserRow> = {
+    ...(displayName !== undefined && { displayName, named: 1 }),
+    ...(mailReplies !== undefined && { mailReplies: flag(mailReplies) }),
+    ...(phone !== undefined && { phone: phone || null }),
+    ...(responderNote !== undefined && { responderNote: responderNote || null }),
+  };
+  const shownToOthers = [displayName, phone, responderNote].some((field) => field !== undefined);
+  const { user, announce } = await context.db.transaction().execute(async (tx) => {
+    await lockOrgsOf(tx, caller.id);
+    const user = found(await saveUser(tx, caller.id, change));
+    for (const membership of await membershipsOf(tx, user.id))
+      await saveMember(tx, { ...membership, userId: user.id, displayName: user.displayName, email: user.email });
+    return { user, announce: shownToOthers ? await nameAnnouncer(context, tx, user.id) : undefined };
+  });
+  announce?.();
+  return userView(user);
 }
 
 export function setPushToken({ db }: Context, caller: Caller, pushToken: string): Promise<void> {

@@ -9,8 +9,18 @@ import { iso } from '../instants';
 
 const SESSION_MS = 90 * DAY;
 
-export function userView({ id, email, displayName, named, mailReplies, createdAt }: UserRow): User {
-  return { id, email, displayName, named: named === 1, mailReplies: mailReplies === 1, createdAt: iso(createdAt) };
+export function userView(user: UserRow): User {
+  const { id, email, displayName, named, mailReplies, phone, responderNote, createdAt } = user;
+  return {
+    id,
+    email,
+    displayName,
+    named: named === 1,
+    mailReplies: mailReplies === 1,
+    phone,
+    responderNote,
+    createdAt: iso(createdAt),
+  };
 }
 
 export async function openSession(db: Db, user: UserRow, now: number): Promise<Session> {

@@ -16,7 +16,7 @@ const hashCode = (email: string, code: string): string => digest(`${email} ${cod
 
 export function newUser(email: string, createdAt: number): UserRow {
   const displayName = email.slice(0, Math.min(email.indexOf('@'), LIMITS.displayName));
-  return { id: newId(), email, displayName, named: 0, mailReplies: 0, createdAt };
+  return { id: newId(), email, displayName, named: 0, mailReplies: 0, phone: null, responderNote: null, createdAt };
 }
 
 export async function requestCode(context: Context, email: string, ip: string): Promise<void> {

@@ -9,7 +9,7 @@ export function pointView({ lat, lon, accuracyM, batteryPct, at }: TrailPoint): 
   return { lat, lon, accuracyM, batteryPct, at: iso(at) };
 }
 
-/** An escort as the API gives it. Only staff get the alarm's note. */
+/** An escort as the API gives it. Only staff get the alarm's note, and the walker's details. */
 export function escortView(escort: NamedEscort, now: number, forStaff: boolean): Escort {
   const {
     id,
@@ -52,6 +52,8 @@ export function escortView(escort: NamedEscort, now: number, forStaff: boolean):
             walkerSafeAt: iso(escort.walkerSafeAt),
             closedAt: iso(escort.closedAt),
             note: forStaff ? escort.note : null,
+            walkerPhone: (forStaff && escort.walkerPhone) || null,
+            responderNote: (forStaff && escort.responderNote) || null,
           },
   };
 }

@@ -1,4 +1,5 @@
 import { Refusal } from '@campus/domain/contract/errors';
+import { DEFAULT_CATEGORY_ICON } from '@campus/domain/rules/categoryIcons';
 import { LIMITS } from '@campus/domain/rules/limits';
 import { SUGGESTED_CATEGORIES } from '@campus/domain/rules/suggestedCategories';
 import type { Page } from '@campus/domain/schemas/common';
@@ -14,15 +15,26 @@ import { announceOrgChange } from './orgs';
 
 type NewCategory = z.output<typeof newCategory>;
 
-function categoryView({ id, orgId, name, defaultDestination, active, phrases }: CategoryRow): Category {
-  return { id, orgId, name, defaultDestination, active: active === 1, phrases: JSON.parse(phrases) as string[] };
+export function categoryView(row: CategoryRow): Category {
+  const { id, orgId, name, defaultDestination, icon } = row;
+  return {
+    id,
+    orgId,
+    name,
+    defaultDestination,
+    active: row.active === 1,
+    phrases: JSON.parse(row.phrases) as string[],
+    icon,
+    urgent: row.urgent === 1,
+    urgentPhrases: JSON.parse(row.urgentPhrases) as string[],
+  };
 }
 
 function named(categories: CategoryRow[], name: string): CategoryRow | undefined {
   return categories.find((category) => category.name.toLowerCase() === name.toLowerCase());
 }
 
-async function store(tx: Db, siblings: CategoryRow[], category: CategoryRow): Promise<Category> {
+async function store(tx: Db, siblings: CategoryRow[], category: Category, position: number): Promise<Category> {
   const twin = named(siblings, category.name);
   if (twin) {
     throw new Refusal(
@@ -30,23 +42,24 @@ async function store(tx: Db, siblings: CategoryRow[], category: CategoryRow): Pr
       `There is already a category named “${twin.name}”.${twin.active ? '' : ' Turn it back on instead.'}`,
     );
   }
-  await saveCategory(tx, category);
-  return categoryView(category);
+  await saveCategory(tx, {
+    ...category,
+    position,
+    active: flag(category.active),
+    urgent: flag(category.urgent),
+    phrases: JSON.stringify(category.phrases),
+    urgentPhrases: JSON.stringify(category.urgentPhrases),
+  });
+  return category;
 }
 
-async function append(tx: Db, orgId: string, { phrases = [], ...fields }: NewCategory): Promise<Category> {
+async function append(tx: Db, orgId: string, fields: NewCategory): Promise<Category> {
   const siblings = await allCategories(tx, orgId);
   if (siblings.length >= LIMITS.categoriesPerOrg) {
     throw new Refusal('too_large', `An organization can have at most ${LIMITS.categoriesPerOrg} categories.`);
   }
-  return store(tx, siblings, {
-    ...fields,
-    id: newId(),
-    orgId,
-    active: 1,
-    phrases: JSON.stringify(phrases),
-    position: siblings.length,
-  });
+  const plain = { active: true, icon: DEFAULT_CATEGORY_ICON, urgent: false, phrases: [], urgentPhrases: [] };
+  return store(tx, siblings, { id: newId(), orgId, ...plain, ...fields }, siblings.length);
 }
 
 export async function listCategories(
@@ -83,22 +96,14 @@ export async function updateCategory(
   context: Context,
   caller: Caller,
   id: string,
-  { active, phrases, ...fields }: z.output<typeof categoryChange>,
+  change: z.output<typeof categoryChange>,
 ): Promise<Category> {
   const { orgId } = found(await findCategory(context.db, id));
   const category = await changeOrg(context, caller, orgId, 'admin', async (tx) => {
     const all = await allCategories(tx, orgId);
     const current = found(all.find((row) => row.id === id));
-    return store(
-      tx,
-      all.filter((row) => row !== current),
-      {
-        ...current,
-        ...fields,
-        active: flag(active ?? current.active),
-        phrases: phrases ? JSON.stringify(phrases) : current.phrases,
-      },
-    );
+    const others = all.filter((row) => row !== current);
+    return store(tx, others, { ...categoryView(current), ...change }, current.position);
   });
   announceOrgChange(context, orgId);
   return category;

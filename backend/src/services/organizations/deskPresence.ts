@@ -2,9 +2,16 @@ import { worksAt, type Destination } from '@campus/domain/rules/access';
 import { DESK_PRESENCE_TTL_MS } from '@campus/domain/rules/delivery';
 import type { deskPresence } from '@campus/domain/schemas/organization';
 import type * as z from 'zod';
+import type { Db } from '../../database/tables';
 import { rolesPresent, savePresence } from '../../repository/deskPresence';
 import { requireMembership } from './access';
 import type { Caller, Context } from '../context';
+
+export async function staffedDesks(db: Db, orgId: string, now: number): Promise<Record<Destination, boolean>> {
+  const roles = await rolesPresent(db, orgId, now);
+  const staffed = (desk: Destination): boolean => roles.some((role) => worksAt(role, desk));
+  return { security: staffed('security'), facilities: staffed('facilities') };
+}
 
 export async function getDeskStaffing(
   { db, clock }: Context,
@@ -12,9 +19,7 @@ export async function getDeskStaffing(
   orgId: string,
 ): Promise<Record<Destination, boolean>> {
   await requireMembership(db, caller, orgId);
-  const roles = await rolesPresent(db, orgId, clock.now());
-  const staffed = (desk: Destination): boolean => roles.some((role) => worksAt(role, desk));
-  return { security: staffed('security'), facilities: staffed('facilities') };
+  return staffedDesks(db, orgId, clock.now());
 }
 
 export async function setDeskPresence(

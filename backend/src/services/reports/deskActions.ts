@@ -3,13 +3,14 @@ import { DESTINATIONS, type Destination } from '@campus/domain/rules/access';
 import { acceptsMessages, nextStatuses, STATUS_LABELS, type ReportStatus } from '@campus/domain/rules/status';
 import type { ReportDetail, statusChange } from '@campus/domain/schemas/report';
 import type * as z from 'zod';
+import { flag } from '../../database/tables';
 import { newId } from '../../gateways/secrets';
 import { deleteNews, deleteReadNews } from '../../repository/reportNews';
 import { changesOf, insertChange, saveReport } from '../../repository/reports';
 import type { Caller, Context } from '../context';
+import { escalationTime, needsEscalation } from './escalation';
 import { addNews } from './readMarks';
 import { editReport } from './reportAccess';
-import { escalationTime } from './reportIntake';
 import { reportDetail } from './reportViews';
 
 function requireDesk(atDesk: boolean): void {
@@ -54,17 +55,34 @@ export function handOverReport(context: Context, caller: Caller, id: string, des
     if (report.destination === destination) return;
     if (!acceptsMessages(report.status as ReportStatus))
       throw new Refusal('wrong_status', 'A closed report cannot be handed over.');
-    const waiting = report.status === 'submitted';
     await insertChange(tx, { id: newId(), reportId: id, byId: caller.id, status: null, destination, createdAt: now });
     // Nobody at the new desk has seen it.
     await saveReport(tx, report, {
       destination,
       seenAt: null,
-      escalateAt: waiting ? escalationTime(destination, now) : null,
+      escalateAt: await escalationTime(tx, { ...report, destination }, now),
       updatedAt: now,
     });
     await deleteNews(tx, { reportId: id, side: 'desk', kind: 'new' });
     await addNews(tx, report, 'desk', 'handover', now);
     announce('report:handover', { destination }, DESTINATIONS);
+  });
+}
+
+export function setUrgency(context: Context, caller: Caller, id: string, raised: boolean): Promise<ReportDetail> {
+  return editReport(context, caller, id, async (open) => {
+    const { tx, report, atDesk, now, announce } = open;
+    requireDesk(atDesk);
+    const urgent = flag(raised);
+    if (report.urgent === urgent) return reportDetail(tx, open);
+    if (!acceptsMessages(report.status as ReportStatus))
+      throw new Refusal('wrong_status', 'A closed report cannot be changed.');
+    // Whoever raises it is looking at it. So a mail that is planned stays as it is, and only a first one is added.
+    const escalateAt = needsEscalation(report)
+      ? report.escalateAt
+      : await escalationTime(tx, { ...report, urgent }, now);
+    const changed = await saveReport(tx, report, { urgent, escalateAt, updatedAt: now });
+    announce('report:updated', {});
+    return reportDetail(tx, { ...open, report: changed });
   });
 }

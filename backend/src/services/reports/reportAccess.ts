@@ -1,6 +1,6 @@
 import { Refusal } from '@campus/domain/contract/errors';
 import type { EventPayloads } from '@campus/domain/contract/events';
-import { worksAt, type Destination, type Role, type Side } from '@campus/domain/rules/access';
+import { isSecurityStaff, worksAt, type Destination, type Role, type Side } from '@campus/domain/rules/access';
 import type { Db } from '../../database/tables';
 import { findMember } from '../../repository/members';
 import type { MemberOrg } from '../../repository/orgs';
@@ -14,6 +14,8 @@ export interface ReportAccess {
   callerId: string;
   mine: boolean;
   atDesk: boolean;
+  /** At its desk, and security staff. */
+  responds: boolean;
 }
 
 export interface OpenReport extends ReportAccess {
@@ -26,6 +28,7 @@ export function accessTo(report: NamedReport, caller: Caller, role: Role): Repor
     callerId: caller.id,
     mine: report.reporterId === caller.id,
     atDesk: worksAt(role, report.destination),
+    responds: worksAt(role, report.destination) && isSecurityStaff(role),
   };
 }
 

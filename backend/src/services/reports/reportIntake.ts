@@ -1,7 +1,6 @@
 import { Refusal } from '@campus/domain/contract/errors';
-import type { Destination } from '@campus/domain/rules/access';
-import { ESCALATE_AFTER_MS } from '@campus/domain/rules/delivery';
 import { isBlank } from '@campus/domain/rules/text';
+import { isUrgentByItself } from '@campus/domain/rules/urgency';
 import type { NewReport, ReportDetail } from '@campus/domain/schemas/report';
 import { flag, type Db, type PhotoRow, type ReportRow } from '../../database/tables';
 import { newId } from '../../gateways/secrets';
@@ -9,8 +8,10 @@ import { findCategory } from '../../repository/categories';
 import type { MemberOrg } from '../../repository/orgs';
 import { findSentReport, insertReport, type ReportFields } from '../../repository/reports';
 import { requireMembership } from '../organizations/access';
+import { categoryView } from '../organizations/categories';
 import { addressAt } from '../places/addresses';
 import type { Caller, Context } from '../context';
+import { escalationTime } from './escalation';
 import { takeUpload } from './photos';
 import { addNews } from './readMarks';
 import { NOTHING_READ } from './readState';
@@ -46,11 +47,6 @@ export async function positionOf(
   };
 }
 
-/** When staff are mailed about a report that starts waiting at this desk now. */
-export function escalationTime(desk: Destination, now: number): number | null {
-  return desk === 'security' ? now + ESCALATE_AFTER_MS : null;
-}
-
 async function acceptReport(context: Context, caller: Caller, org: MemberOrg, input: NewReport): Promise<ReportDetail> {
   const { db, clock, throttle } = context;
   await throttle.spend('reports', caller.id);
@@ -61,22 +57,23 @@ async function acceptReport(context: Context, caller: Caller, org: MemberOrg, in
   const now = clock.now();
   const fileRefs = [...new Set(input.fileRefs)];
   const destination = input.destination ?? category.defaultDestination;
+  const text = isBlank(input.text) ? '' : (input.text ?? '');
+  const urgent = flag(input.urgent ?? isUrgentByItself(categoryView(category), text));
+  const standing = { orgId: org.id, destination, status: 'submitted', urgent } as const;
   const report: ReportFields = {
     id: newId(),
-    orgId: org.id,
+    ...standing,
     reporterId: caller.id,
     clientId: input.clientId,
     anonymous: flag(input.anonymous),
     categoryId: category.id,
-    destination,
-    status: 'submitted',
-    text: isBlank(input.text) ? '' : (input.text ?? ''),
+    text,
     ...(await positionOf(db, org, input, now)),
     locationNote: input.locationNote?.trim() || null,
     locationOff: flag(input.locationOff && input.lat == null),
     expectedPhotos: Math.max(input.expectedPhotos ?? 0, fileRefs.length),
     seenAt: null,
-    escalateAt: escalationTime(destination, now),
+    escalateAt: await escalationTime(db, standing, now),
     writtenAt: now - (input.writtenAgoMs ?? 0),
     createdAt: now,
     updatedAt: now,
@@ -101,7 +98,13 @@ async function acceptReport(context: Context, caller: Caller, org: MemberOrg, in
   });
 
   reportAnnouncer(context, report, caller.id)('report:new', { destination });
-  const named = { ...report, categoryName: category.name, reporterName: caller.displayName };
+  const named = {
+    ...report,
+    categoryName: category.name,
+    reporterName: caller.displayName,
+    reporterPhone: caller.phone,
+    responderNote: caller.responderNote,
+  };
   return detailView(accessTo(named, caller, org.role), {
     photos,
     read: NOTHING_READ,

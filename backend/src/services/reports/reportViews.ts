@@ -14,11 +14,19 @@ function photoView({ id, reportId, messageId, width, height }: PhotoRow): Photo 
   return { id, fileRef: id, reportId, messageId, width, height };
 }
 
+interface Reporter {
+  id: string | null;
+  name: string;
+  phone?: string | null;
+  note?: string | null;
+}
+
 /** The one place that decides what is shown of a reporter. A hidden one looks the same after the account is deleted. */
-function reporterOf({ report, mine, atDesk }: ReportAccess): { id: string | null; name: string } {
+function reporterOf({ report, mine, atDesk, responds }: ReportAccess): Reporter {
   if (report.anonymous || report.status === 'withdrawn')
     return { id: mine && !atDesk ? report.reporterId : null, name: HIDDEN_REPORTER_NAME };
-  return { id: report.reporterId, name: report.reporterName ?? DELETED_USER_NAME };
+  const named = { id: report.reporterId, name: report.reporterName ?? DELETED_USER_NAME };
+  return responds ? { ...named, phone: report.reporterPhone, note: report.responderNote } : named;
 }
 
 export function ownPhotos(reportId: string, photos: PhotoRow[]): PhotoRow[] {
@@ -38,11 +46,14 @@ export function reportView(access: ReportAccess, photos: PhotoRow[], read: ReadS
     clientId,
     reporterId: reporter.id,
     reporterName: reporter.name,
+    reporterPhone: reporter.phone ?? null,
+    responderNote: reporter.note ?? null,
     mine,
     anonymous: report.anonymous === 1,
     categoryId,
     categoryName,
     destination,
+    urgent: report.urgent === 1,
     text,
     lat,
     lon,

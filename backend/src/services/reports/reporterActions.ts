@@ -78,6 +78,7 @@ export async function emptyReport(tx: Db, report: NamedReport, now: number): Pro
   await saveReport(tx, report, {
     ...NO_POSITION,
     status: 'withdrawn',
+    urgent: 0,
     text: '',
     locationNote: null,
     locationOff: 0,

@@ -25,7 +25,9 @@ const phraseLines = z.string().transform((text, context) => {
   if (error) context.addIssue({ code: 'custom', message: error.issues[0]?.message });
   return data;
 });
-const categoryForm = newCategory.extend({ phrases: phraseLines, active: z.boolean() });
+const categoryForm = newCategory
+  .pick({ name: true, defaultDestination: true })
+  .extend({ phrases: phraseLines, active: z.boolean() });
 const DESKS = DESTINATIONS.map((value) => ({ value, label: DESK_NAMES[value] }));
 
 export function CategorySheet({ category, onClose }: { category?: Category; onClose: () => void }): ReactElement {
