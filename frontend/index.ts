@@ -5,12 +5,14 @@ import '@/services/background/periodicTask';
 import '@/services/escort/trackingTask';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { keepClearOfKeyboard } from '@/services/device/keyboardRoom';
 import { watchForUpgrades } from '@/services/device/upgrade';
 import { followSessions } from '@/services/session/lifecycle';
 import { inBackground } from '@/utils/inBackground';
 import { App } from './App';
 
 followSessions();
+keepClearOfKeyboard();
 inBackground(preventAutoHideAsync());
 registerRootComponent(App);
 watchForUpgrades();
