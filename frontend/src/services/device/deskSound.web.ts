@@ -7,7 +7,8 @@ import type { DeskSound } from './types';
 const blocked = createStore(() => true);
 
 function load(source: number, loop: boolean): HTMLAudioElement {
-  return Object.assign(new Audio(), { preload: 'none', loop, src: Asset.fromModule(source).uri });
+  // The query takes it past the service worker, which answers a range request with the whole file. WebKit then stops.
+  return Object.assign(new Audio(), { preload: 'none', loop, src: `${Asset.fromModule(source).uri}?ranges` });
 }
 
 // These last as long as the page, since Safari grants playback to an element and not to the page.
@@ -16,10 +17,15 @@ const sirenAudio = load(siren, true);
 let sirens = 0;
 let unlocked = false;
 
+function start(audio: HTMLAudioElement, muted: boolean): Promise<void> {
+  // An element whose file failed to load, as when offline, never tries again by itself.
+  if (audio.error) audio.load();
+  audio.muted = muted;
+  return audio.play();
+}
+
 function play(audio: HTMLAudioElement): void {
-  audio.muted = false;
-  audio.currentTime = 0;
-  audio.play().then(
+  start(audio, false).then(
     () => blocked.setState(false),
     (error: DOMException) => error.name === 'NotAllowedError' && blocked.setState(true),
   );
@@ -27,12 +33,11 @@ function play(audio: HTMLAudioElement): void {
 
 /** A moment's silent playing. Without it, Chrome holds back all sound in a hidden tab, and reports no error. */
 function unlock(audio: HTMLAudioElement): void {
-  if (!audio.paused) return;
-  audio.muted = true;
+  if (!audio.paused && !audio.error) return;
   // If it is no longer muted, a real sound has begun meanwhile.
-  audio.play().then(
+  start(audio, true).then(
     () => audio.muted && audio.pause(),
-    () => undefined,
+    () => (unlocked = false),
   );
 }
 
