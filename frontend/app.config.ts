@@ -91,6 +91,7 @@ const config: ExpoConfig = {
     ['react-native-maps', { androidGoogleMapsApiKey: androidMapsKey }],
     './plugins/withBackgroundService',
     './plugins/withSocialAppQueries',
+    './plugins/withoutBackups',
     'expo-background-task',
     'expo-mail-composer',
   ],
