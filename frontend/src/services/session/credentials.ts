@@ -6,6 +6,7 @@ import { goOnUnsaved, StoreUnavailable } from '../storage/failures';
 import { upgradeStorage } from '../storage/format';
 import { keyValue } from '../storage/keyValue';
 import { parseRecord } from '../storage/records';
+import { createTurns } from '../storage/turns';
 import { vault } from '../storage/vault';
 import { STORE_RETRY_MS } from '../storage/withMemory';
 
@@ -14,10 +15,23 @@ const KEY = 'session';
 /** `undefined` until storage has been read. */
 export const currentSession = createStore<Session | null | undefined>(() => undefined);
 
-async function readSession(): Promise<Session | null> {
-  const stored = await vault.get(KEY);
-  await upgradeStorage(keyValue);
-  return parseRecord(sessionSchema, stored);
+const inTurn = createTurns();
+
+/** Every release stores its format before any session, so no record at all means a new install. A failed read rejects. */
+async function isReinstall(): Promise<boolean> {
+  return vault.outlivesApp === true && (await keyValue.keys()).length === 0;
+}
+
+function readSession(): Promise<Session | null> {
+  return inTurn(KEY, async () => {
+    // The keychain comes first: before a phone's first unlock it rejects, and the records are left untouched.
+    const stored = await vault.get(KEY);
+    const leftBehind = stored !== null && (await isReinstall());
+    // Before the format is stored, so that a kill in between cannot bring the session back.
+    if (leftBehind) await vault.remove(KEY);
+    await upgradeStorage(keyValue);
+    return leftBehind ? null : parseRecord(sessionSchema, stored);
+  });
 }
 
 /** A store that will not open may be forbidden for good, so sign-in is offered. If it opens first, its session goes on. */

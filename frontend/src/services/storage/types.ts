@@ -8,7 +8,10 @@ export interface Disk<Value> {
 
 export type KeyValueStore = Required<Disk<string>>;
 
-export type Vault = Omit<KeyValueStore, 'keys'>;
+export interface Vault extends Omit<KeyValueStore, 'keys'> {
+  /** What it holds is still there after the app is deleted and installed again. */
+  outlivesApp?: boolean;
+}
 
 /** Copies of server data: large, and safe to lose. */
 export interface CacheStore extends Pick<KeyValueStore, 'get' | 'set'> {

@@ -35,6 +35,9 @@ function newHardware(serverUrl, os) {
     level: 0.8,
     pluggedIn: false,
     locked: false,
+    /** False after a restart, when iOS lets neither the keychain nor files be read. */
+    unlockedOnce: true,
+    network: { isConnected: true, type: 'wifi' },
     diskFull: false,
     signal: true,
     /** The last part of the path of a request whose reply is lost. */
@@ -50,6 +53,7 @@ const AFTER_FIRST_UNLOCK = 1;
 let phone;
 const tasks = {};
 let appStateListeners;
+let networkListeners;
 
 const isCutOff = () => phone.dozing && !phone.service;
 
@@ -67,6 +71,11 @@ function installSystem(live, timers) {
     [phone.os]: { accuracy: accuracies[+phone.precise] },
   });
   appStateListeners = [];
+  networkListeners = new Set();
+  const readDisk = () => {
+    if (!phone.unlockedOnce) throw new Error('Failed to read storage file.');
+    return phone.disk;
+  };
   const modules = {
     '@/config/env': { serverUrl: phone.serverUrl },
     'react-native': {
@@ -74,7 +83,16 @@ function installSystem(live, timers) {
       AppState: { currentState: phone.appState, addEventListener: (_, listener) => appStateListeners.push(listener) },
       Vibration: { vibrate() {}, cancel() {} },
     },
-    '@react-native-community/netinfo': { default: { configure() {}, addEventListener: () => () => {} } },
+    '@react-native-community/netinfo': {
+      default: {
+        configure() {},
+        addEventListener(listener) {
+          networkListeners.add(listener);
+          listener(phone.network);
+          return () => networkListeners.delete(listener);
+        },
+      },
+    },
     'expo-notifications': notificationsModule(phone),
     'expo-audio': audioModule(phone),
     'expo-background-task': backgroundTaskModule(phone),
@@ -114,14 +132,15 @@ function installSystem(live, timers) {
       deleteItemAsync: async (key) => void phone.keychain.delete(key),
       async getItemAsync(key) {
         const item = phone.keychain.get(key);
+        if (item && !phone.unlockedOnce) throw new Error('User interaction is not allowed.');
         if (phone.locked && item?.keychainAccessible !== AFTER_FIRST_UNLOCK) throw new Error('The phone is locked.');
         return item?.value ?? null;
       },
     },
     '@react-native-async-storage/async-storage': {
       default: {
-        getAllKeys: async () => [...phone.disk.keys()],
-        getItem: async (key) => phone.disk.get(key) ?? null,
+        getAllKeys: async () => [...readDisk().keys()],
+        getItem: async (key) => readDisk().get(key) ?? null,
         removeItem: async (key) => void phone.disk.delete(key),
         async setItem(key, value) {
           if (phone.diskFull) throw new Error('The disk is full.');
@@ -130,7 +149,12 @@ function installSystem(live, timers) {
       },
     },
     '@/services/media/photoFiles': {
-      photoFiles: () => ({ erase: async () => {}, remove: async () => {}, prepare: () => phone.preparePhoto() }),
+      photoFiles: () => ({
+        keep: async () => {},
+        prepare: (name) => phone.preparePhoto(name),
+        remove: async () => {},
+        erase: async () => {},
+      }),
     },
     '@/services/sharing/sharing': { sharing: { discardImage: async () => {} } },
     '@/services/storage/cacheStore': {
@@ -248,6 +272,10 @@ export async function createEscortPhone(server, { token, user }, { os = 'android
       timers.runDue();
     },
     runPeriodicTask: () => runTask(phone.periodicTask),
+    changeNetwork(change) {
+      phone.network = { ...phone.network, ...change };
+      for (const listener of [...networkListeners]) listener(phone.network);
+    },
     pocket: () => setAppState('background'),
     takeOut: () => setAppState('active'),
     /** Gives the function that lets the reply through. */
