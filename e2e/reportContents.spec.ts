@@ -67,6 +67,21 @@ test('JPEG, PNG, WebP and HEIC leave the device upright and shrunk, and the HEIC
   }
 });
 
+test('a photo that the browser had no memory to decode is tried again, and arrives', async ({ campus, open }) => {
+  const page = await open(campus.reporter, '/report');
+  await page.evaluate(`{
+    window.decode = createImageBitmap;
+    window.createImageBitmap = () => Promise.reject(new DOMException('Could not be allocated.', 'InvalidStateError'));
+  }`);
+  await fillReport(page, 'Short of memory');
+  await choosePhotos(page, await makePhoto({ width: 100 }));
+  await expect(page.getByText('Photo 1: This photo could not be opened just now')).toBeVisible();
+  await sendButton(page).click();
+  await expect(page.getByText('Photo 1: Not sent yet')).toBeVisible();
+  await page.evaluate('void (window.createImageBitmap = decode)');
+  await expect.poll(() => sizes(campus), { timeout: 45_000 }).toEqual(['100x480']);
+});
+
 test('a bad photo and a failing one hold back neither the report nor the others', async ({ campus, open }) => {
   const page = await open(campus.reporter, '/report', { serviceWorkers: 'block' });
   await page.clock.setFixedTime(Date.now());

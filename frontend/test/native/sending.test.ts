@@ -12,7 +12,7 @@ import { queued, queuedReportSchema } from '@/services/outbox/item';
 import { keyValue } from '@/services/storage/keyValue';
 import { accountRecords } from '@/services/storage/records';
 import { isOnlyInMemory, unsaved } from '@/services/storage/unsaved';
-import { File, files } from './support/memoryFileSystem';
+import { File, files, Paths } from './support/memoryFileSystem';
 
 // A phone has React Native's FormData before axios loads.
 jest.mock('axios', () => {
@@ -41,20 +41,36 @@ jest.mock('expo-image-manipulator', () => ({
     manipulate(uri) {
       const { files } = require('./support/memoryFileSystem');
       let size = files.get(uri);
-      const saveAsync = async (options) =>
-        files.set('file:///cache/out.jpg', { ...size, ...options }) && { uri: 'file:///cache/out.jpg' };
+      let stage = 'decode';
+      // Android's loader has one message for every failure.
+      const failIf = (failed) => (failed ? Promise.reject(new Error('Loading bitmap failed')) : Promise.resolve());
+      async function saveAsync(options) {
+        await failIf(mockMemory.runsOutAt === 'save');
+        files.set('file:///cache/out.jpg', { ...size, ...options });
+        return { uri: 'file:///cache/out.jpg' };
+      }
       const context = {
         release() {},
-        resize: (to) => (size = to) && context,
-        renderAsync: async () =>
-          size.width ? { ...size, saveAsync, release() {} } : Promise.reject(new Error('Cannot decode')),
+        resize: (to) => (size = to) && (stage = 'resize') && context,
+        async renderAsync() {
+          await failIf(!size.width || mockMemory.runsOutAt === stage);
+          mockMemory.mostBitmaps = Math.max(mockMemory.mostBitmaps, ++mockMemory.bitmaps);
+          return { ...size, saveAsync, release: () => mockMemory.bitmaps-- };
+        },
       };
       return context;
     },
   },
 }));
 
+const mockMemory = { runsOutAt: null, bitmaps: 0, mostBitmaps: 0 };
+const LARGE_JPEG = { width: 3024, height: 4032, head: [0xff, 0xd8, 0xff, 0xe1] };
 const photos = photoFiles('user');
+
+beforeEach(() => {
+  Object.assign(mockMemory, { runsOutAt: null, bitmaps: 0, mostBitmaps: 0 });
+  Paths.availableDiskSpace = 1e9;
+});
 
 async function keep(name, picture) {
   files.set(`file:///cache/${name}`, picture);
@@ -84,9 +100,32 @@ test('a file that is no photo, or is gone, is told apart from being offline', as
   await expect(photos.prepare('missing')).rejects.toBeInstanceOf(UnusablePhoto);
 });
 
+test.each(['decode', 'resize', 'save'])(
+  'when memory runs out at the %s, the photo is neither refused nor sent as taken, and the next try shrinks it',
+  async (stage) => {
+    await keep(stage, LARGE_JPEG);
+    mockMemory.runsOutAt = stage;
+    const failure = await photos.prepare(stage).catch((error) => error);
+    expect(failure.message).toContain('could not be opened just now');
+    expect(failure).not.toBeInstanceOf(UnusablePhoto);
+    expect(mockMemory.bitmaps).toBe(0);
+
+    mockMemory.runsOutAt = null;
+    expect(files.get((await photos.prepare(stage)).part.uri)).toMatchObject({ width: 1200, format: 'jpeg' });
+  },
+);
+
+test('photos chosen together are decoded one at a time', async () => {
+  const names = ['one', 'two', 'three', 'four'];
+  for (const name of names) await keep(name, LARGE_JPEG);
+  await Promise.allSettled(names.map(photos.prepare));
+  expect(mockMemory.mostBitmaps).toBe(2);
+});
+
 test('on a full phone a photo goes as it was taken, and is shrunk and kept once there is room', async () => {
   files.clear();
   files.set('file:///cache/full', { width: 3024, height: 4032 });
+  Paths.availableDiskSpace = 0;
   const full = () => {
     throw new Error('No space left on device');
   };

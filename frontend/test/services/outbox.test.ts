@@ -265,3 +265,25 @@ it.each(['Help', ''])('uploads again a photo that the server has cleaned up (tex
   expect(phone.requests.filter(({ path }) => /orgs.*photos/.test(path))).toHaveLength(2);
   expect((await onServer())[0].photos).toHaveLength(1);
 });
+
+it('sends a photo whose first decodes failed, however often it was tried in those moments', async () => {
+  const { phone, onServer } = await newPhone();
+  phone.failedDecodes = 6;
+  await phone.outbox.add(written(phone, { photos: ['good'] }));
+  for (let wakes = 0; wakes < 5; wakes++) await phone.outbox.sendNow();
+  await phone.settle();
+  expect(await onServer()).toMatchObject([{ expectedPhotos: 1, photos: [{ width: WIDTHS[0] }] }]);
+});
+
+it('gives up within minutes on a photo that never decodes, says why, and tells the desk not to wait', async () => {
+  const { phone, onServer } = await newPhone();
+  const start = phone.time;
+  phone.failedDecodes = 50;
+  await phone.outbox.add(written(phone, { photos: ['good'] }));
+  await phone.settle();
+  expect(phone.outbox.items.getState()).toMatchObject([
+    { photos: [{ refusal: { message: expect.stringContaining('not a photo that can be read') } }] },
+  ]);
+  expect(phone.time - start).toBeLessThan(5 * 60_000);
+  expect(await onServer()).toMatchObject([{ expectedPhotos: 0, photos: [] }]);
+});

@@ -1,35 +1,14 @@
-import { LIMITS } from '@campus/domain/rules/limits';
-import { uploadSize } from '@campus/domain/rules/photoSize';
 import { Directory, File, Paths } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { after } from '@/utils/after';
 import { inBackground } from '@/utils/inBackground';
 import { exclusive } from '../storage/exclusive';
 import { noteUnsaved } from '../storage/unsaved';
 import { STORE_RETRY_MS } from '../storage/withMemory';
-import { NOT_A_PHOTO, PHOTO_GONE, UnusablePhoto, type PhotoFiles } from './types';
+import { shrinkOnPhone } from './shrinkOnPhone';
+import { PHOTO_GONE, UnusablePhoto, type PhotoFiles } from './types';
 
 /** Photos that could not be moved to documents, and are used from where the camera or picker left them. */
 const notMoved = new Map<string, File>();
-
-/** Decoding turns the picture upright, and saving writes no metadata. Null if there is no room for the result. */
-async function shrink(original: File): Promise<File | null> {
-  const context = ImageManipulator.manipulate(original.uri);
-  try {
-    // The picker can report a size of zero, so measure the decoded picture.
-    const full = await context.renderAsync().catch(() => Promise.reject(new UnusablePhoto(NOT_A_PHOTO)));
-    const size = uploadSize(full);
-    const image =
-      size.width < full.width || size.height < full.height ? await context.resize(size).renderAsync() : full;
-    const saved = await image
-      .saveAsync({ format: SaveFormat.JPEG, compress: LIMITS.photoQualityPct / 100 })
-      .catch(() => null);
-    new Set([full, image]).forEach((bitmap) => bitmap.release());
-    return saved && new File(saved.uri);
-  } finally {
-    context.release();
-  }
-}
 
 function discard(entry: File | Directory | undefined): void {
   if (entry?.exists) entry.delete();
@@ -82,7 +61,7 @@ export function photoFiles(userId: string): PhotoFiles {
     const source = notMoved.get(keyOf(name)) ?? original(name);
     if (!source.exists) return prepared(name);
 
-    const shrunk = await shrink(source);
+    const shrunk = await shrinkOnPhone(source);
     if (!shrunk || !(await tryToMove(shrunk, prepared(name)))) return shrunk ?? source;
     source.delete();
     forgetSource(keyOf(name));

@@ -1,20 +1,19 @@
 import { LIMITS } from '@campus/domain/rules/limits';
 import { uploadSize } from '@campus/domain/rules/photoSize';
 import { light } from '@/theme/colors';
-import { NOT_A_PHOTO, UnusablePhoto } from './types';
-
-const unusable = (): Promise<never> => Promise.reject(new UnusablePhoto(NOT_A_PHOTO));
+import { decodeFailure, HEAD_BYTES } from './decodeFailure';
 
 async function decode(file: Blob): Promise<ImageBitmap> {
   try {
     return await createImageBitmap(file);
   } catch {
+    const failure = decodeFailure(new Uint8Array(await file.slice(0, HEAD_BYTES).arrayBuffer()));
     // Only Safari reads HEIC itself. The decoder is 3 MB, so it is fetched only for a file of that family.
-    if ((await file.slice(4, 8).text()) !== 'ftyp') return unusable();
+    if ((await file.slice(4, 8).text()) !== 'ftyp') throw failure;
     const { heicTo } = await import('heic-to/csp').catch(() =>
       Promise.reject(new Error('HEIC photos need a connection the first time. This one will follow.')),
     );
-    return heicTo({ blob: file, type: 'bitmap' }).catch(unusable);
+    return heicTo({ blob: file, type: 'bitmap' }).catch(() => Promise.reject(failure));
   }
 }
 

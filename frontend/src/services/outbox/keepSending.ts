@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { inBackground } from '@/utils/inBackground';
 import type { Unsubscribe } from '@/utils/signal';
+import { newNetwork } from '../api/newNetwork';
 import { inForeground } from '../device/foreground';
 import { onNetworkChange } from '../device/network';
 import { connection } from '../websocket/realtime';
@@ -13,7 +14,8 @@ export function keepSending(outbox: Outbox, queryClient: QueryClient, cacheFille
   const sendIf = (promising: boolean): void => void (promising && inBackground(outbox.sendNow()));
   const stops = [
     connection.subscribe((state) => sendIf(state === 'online' || state === 'polling')),
-    onNetworkChange(sendIf),
+    onNetworkChange((connected) => connected && newNetwork.emit()),
+    newNetwork.listen(() => sendIf(true)),
     inForeground.subscribe(sendIf),
     showDelivered(outbox, queryClient, cacheFilled),
     watchServer(outbox, queryClient),

@@ -1,9 +1,11 @@
 import { allPages } from '@campus/domain/contract/pages';
 import { isBlank } from '@campus/domain/rules/text';
+import { MINUTE } from '@campus/domain/rules/time';
 import type { ReportDetail } from '@campus/domain/schemas/report';
 import type { Api } from '../api/client';
 import { isRefusal, Refused } from '../api/failures';
-import { UnusablePhoto, type PhotoFiles } from '../media/types';
+import { againOnNewNetwork } from '../api/newNetwork';
+import { NOT_A_PHOTO, UndecodedPhoto, UnusablePhoto, type PhotoFiles } from '../media/types';
 import {
   backedOff,
   expectedPhotos,
@@ -11,6 +13,7 @@ import {
   withConfirmedPhotos,
   withDelivery,
   withPhoto,
+  type QueuedPhoto,
   type QueuedReport,
   type Step,
 } from './item';
@@ -21,6 +24,7 @@ export interface StepContext {
   api: Api;
   photos: Pick<PhotoFiles, 'prepare' | 'remove'>;
   now: () => number;
+  signal?: AbortSignal;
 }
 
 export interface Outcome {
@@ -35,6 +39,7 @@ async function create(sent: QueuedReport, context: StepContext): Promise<Outcome
   const { clientId, categoryId, destination, text, anonymous, location, locationNote, locationOff } = sent;
   const report = await context.api('createReport', {
     asUser: context.userId,
+    signal: context.signal,
     params: { id: sent.orgId },
     body: {
       ...{ clientId, categoryId, destination, text, anonymous, locationNote, locationOff },
@@ -55,12 +60,17 @@ async function create(sent: QueuedReport, context: StepContext): Promise<Outcome
 }
 
 /** Tells the server, if a discarded report got through unconfirmed, to expect no more photos. */
-async function cancelPhotos({ orgId, clientId }: QueuedReport, { api, userId: asUser }: StepContext): Promise<Outcome> {
+async function cancelPhotos(
+  { orgId, clientId }: QueuedReport,
+  { api, userId: asUser, signal }: StepContext,
+): Promise<Outcome> {
   const own = await allPages((page) =>
-    api('listReports', { asUser, params: { id: orgId }, query: { ...page, scope: 'mine' } }),
+    api('listReports', { asUser, signal, params: { id: orgId }, query: { ...page, scope: 'mine' } }),
   );
   const id = own.find((report) => report.clientId === clientId)?.id;
-  const report = id ? await api('amendReport', { asUser, params: { id }, body: { expectedPhotos: 0 } }) : undefined;
+  const report = id
+    ? await api('amendReport', { asUser, signal, params: { id }, body: { expectedPhotos: 0 } })
+    : undefined;
   return { report, change: () => null };
 }
 
@@ -78,6 +88,7 @@ async function amend(sent: QueuedReport, reportId: string, context: StepContext)
       : undefined;
   const report = await context.api('amendReport', {
     asUser: context.userId,
+    signal: context.signal,
     params: { id: reportId },
     body: { fix, expectedPhotos: delivered.expectedPhotos },
   });
@@ -90,10 +101,16 @@ async function attempt(
   context: StepContext,
   onProgress: (fraction: number) => void,
 ): Promise<Outcome> {
-  const { api, userId: asUser } = context;
+  const { api, userId: asUser, signal } = context;
   if (step.kind === 'upload') {
     const { part } = await context.photos.prepare(step.photo.name);
-    const { fileRef } = await api('uploadPhoto', { asUser, params: { id: item.orgId }, file: part, onProgress });
+    const { fileRef } = await api('uploadPhoto', {
+      asUser,
+      signal,
+      params: { id: item.orgId },
+      file: part,
+      onProgress,
+    });
     return { change: (current) => withPhoto(current, step.photo.name, { fileRef }) };
   }
   if (step.kind === 'cancelPhotos') return cancelPhotos(item, context);
@@ -102,10 +119,14 @@ async function attempt(
   if (step.kind !== 'attach') return amend(item, id, context);
 
   const fileRef = step.photo.fileRef ?? '';
-  const report = await api('attachPhoto', { asUser, params: { id }, body: { fileRef } });
+  const report = await api('attachPhoto', { asUser, signal, params: { id }, body: { fileRef } });
   if (!report.photos.some((photo) => photo.fileRef === fileRef)) throw new Error('The reply does not list the photo.');
   return { report, change: (current) => withConfirmedPhotos(current, report) };
 }
+
+/** Memory comes back, so a photo that has failed to decode this often and this long is damaged. */
+const hasHadItsTries = (item: QueuedReport, photo: QueuedPhoto, now: number): boolean =>
+  photo.failures >= 3 && now - item.writtenAt >= 2 * MINUTE;
 
 function afterFailure(item: QueuedReport, step: Step, error: unknown, now: number): QueuedReport | null {
   if (isRefusal(error, 'report_withdrawn', 'already_withdrawn')) return null;
@@ -116,6 +137,9 @@ function afterFailure(item: QueuedReport, step: Step, error: unknown, now: numbe
     const stale = item.photos.filter(({ name, attached }) => (photo ? name === photo.name : !attached));
     return stale.reduce((next, { name }) => withPhoto(next, name, { fileRef: null }), item);
   }
+
+  if (error instanceof UndecodedPhoto && photo && hasHadItsTries(item, photo, now))
+    return afterFailure(item, step, new UnusablePhoto(NOT_A_PHOTO), now);
 
   // A 401 is no verdict on the report: it waits for its writer to sign in again.
   const final = error instanceof UnusablePhoto || (error instanceof Refused && error.code !== 'no_session');
@@ -133,7 +157,8 @@ export function takeStep(
   context: StepContext,
   onProgress: (fraction: number) => void,
 ): Promise<Outcome> {
-  return attempt(item, step, context, onProgress).catch((error: unknown) => ({
+  const attempting = againOnNewNetwork((signal) => attempt(item, step, { ...context, signal }, onProgress));
+  return attempting.catch((error: unknown) => ({
     change: (current) => afterFailure(current, step, error, context.now()),
   }));
 }

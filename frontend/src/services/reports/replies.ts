@@ -8,6 +8,7 @@ import { newClientId } from '@/utils/ids';
 import type { Unsubscribe } from '@/utils/signal';
 import { api } from '../api/api';
 import { isRefusal, NetworkFailure } from '../api/failures';
+import { againOnNewNetwork } from '../api/newNetwork';
 import { photoFiles } from '../media/photoFiles';
 import { deliverNotice, recallNotice } from '../notifications/pushGateway';
 import { currentSession } from '../session/credentials';
@@ -99,9 +100,10 @@ async function acknowledgeIfWaiting(client: QueryClient, id: string, asUser: str
 async function post({ reportId, orgId, side }: ThreadEnd, attempt: Attempt, asUser: string): Promise<Message> {
   const { text, photoName, clientId } = attempt;
   const file = photoName ? (await photoFiles(asUser).prepare(photoName)).part : undefined;
-  const upload = file && (await api('uploadPhoto', { params: { id: orgId }, file, asUser }));
+  const upload =
+    file && (await againOnNewNetwork((signal) => api('uploadPhoto', { params: { id: orgId }, file, asUser, signal })));
   const body = { text, fileRef: upload?.fileRef, clientId, fromDesk: side === 'desk' };
-  return api('postMessage', { params: { id: reportId }, body, asUser });
+  return againOnNewNetwork((signal) => api('postMessage', { params: { id: reportId }, body, asUser, signal }));
 }
 
 /** A thread's replies go one at a time, in the order pressed. */

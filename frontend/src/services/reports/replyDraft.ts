@@ -6,6 +6,7 @@ import { newClientId } from '@/utils/ids';
 import { inBackground } from '@/utils/inBackground';
 import { allDrafts, dropDraft, readDraft, writeDraft, type DraftSlot } from '../drafts/formDrafts';
 import { photoFiles } from '../media/photoFiles';
+import { UndecodedPhoto } from '../media/types';
 
 const contentSchema = z.object({ text: z.string(), photoName: z.string().optional() });
 
@@ -68,7 +69,9 @@ export async function attachToReply(userId: string, thread: ThreadEnd, sourceUri
   const photoName = newClientId();
   try {
     await files.keep(photoName, sourceUri);
-    await files.prepare(photoName);
+    await files.prepare(photoName).catch((error: unknown) => {
+      if (!(error instanceof UndecodedPhoto)) throw error;
+    });
     changeReply(thread, () => ({ photoName }));
   } catch (error) {
     inBackground(files.remove(photoName));

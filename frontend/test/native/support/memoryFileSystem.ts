@@ -2,7 +2,12 @@
 export const files = new Map();
 const folders = new Set(['file:///documents', 'file:///cache']);
 
-export const Paths = { document: { uri: 'file:///documents' }, cache: { uri: 'file:///cache' } };
+export const Paths = {
+  document: { uri: 'file:///documents' },
+  cache: { uri: 'file:///cache' },
+  availableDiskSpace: 1e9,
+};
+export const FileMode = { ReadOnly: 'r' };
 
 const join = (parts) => parts.map((part) => part.uri ?? part).join('/');
 
@@ -31,6 +36,13 @@ export class File {
   }
   async text() {
     return files.get(this.uri);
+  }
+  /** A file is base64, or a picture that has its first bytes in `head`. */
+  open() {
+    if (!this.exists) throw new Error('No such file');
+    const content = files.get(this.uri);
+    const bytes = typeof content === 'string' ? Buffer.from(content, 'base64') : Buffer.from(content.head ?? []);
+    return { readBytes: (length) => Uint8Array.from(bytes.subarray(0, length)), close() {} };
   }
   write(content) {
     if (!folders.has(this.uri.replace(/\/[^/]*$/, ''))) throw new Error('No such folder');

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer, request } from 'node:http';
 import { setTimeout as pause } from 'node:timers/promises';
 import { createApi } from '@/services/api/client';
-import { UnusablePhoto } from '@/services/media/types';
+import { UndecodedPhoto, UnusablePhoto } from '@/services/media/types';
 import { createOutbox } from '@/services/outbox/outbox';
 import { createTurns } from '@/services/storage/turns';
 import { withMemory } from '@/services/storage/withMemory';
@@ -90,6 +90,7 @@ export async function createFlakyPhone(serverUrl, session) {
         remove: whileAlive((name) => files.delete(name)),
         prepare: whileAlive((name) => {
           if (!files.has(name)) throw new UnusablePhoto('Gone');
+          if (phone.failedDecodes-- > 0) throw new UndecodedPhoto();
           return { uri: name, part: new Blob([files.get(name)]) };
         }),
       },
@@ -114,6 +115,8 @@ export async function createFlakyPhone(serverUrl, session) {
     writesUntilKill: [],
     /** Whether each coming read or write fails. */
     diskFaults: [],
+    /** How many of the coming decodes fail. */
+    failedDecodes: 0,
     get outbox() {
       return life.outbox;
     },
