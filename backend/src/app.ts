@@ -21,6 +21,7 @@ import { registerApi } from './routes/api';
 import { registerAppAssociation } from './routes/appAssociation';
 import { registerHealth } from './routes/health';
 import { registerOpenApi } from './routes/openApi';
+import { registerPrivacyPage } from './routes/privacyPage';
 import { registerWebApp } from './routes/webApp';
 import type { Context } from './services/context';
 import { createSockets } from './websocket/sockets';
@@ -29,6 +30,8 @@ export interface AppOptions {
   settings: Settings;
   /** The built web app. Without it only the API is served. */
   webRoot?: string | undefined;
+  /** The Markdown that the privacy page is made from. */
+  privacyFile: string;
   inMemory?: boolean;
   clock?: Clock;
   liftRateLimits?: boolean | undefined;
@@ -51,7 +54,7 @@ async function registerHttp(
   app: FastifyInstance,
   context: Context,
   turnstile: Turnstile,
-  webRoot: string | undefined,
+  { webRoot, privacyFile }: Pick<AppOptions, 'webRoot' | 'privacyFile'>,
 ): Promise<void> {
   app.setErrorHandler(sendError);
   registerRequestLog(app, context.settings);
@@ -62,6 +65,7 @@ async function registerHttp(
   await registerOpenApi(app);
   registerHealth(app, context);
   registerAppAssociation(app, context.settings);
+  registerPrivacyPage(app, context.settings, privacyFile);
   registerApi(app, context, turnstile);
   await registerWebApp(app, webRoot);
 }
@@ -113,7 +117,7 @@ export async function startApp({ settings, ...options }: AppOptions): Promise<Ru
     sockets.dropClients();
     done();
   });
-  await registerHttp(app, context, turnstile, options.webRoot);
+  await registerHttp(app, context, turnstile, options);
   await sockets.open();
   try {
     await app.listen({ port, host: settings.HOST, backlog: LISTEN_BACKLOG });

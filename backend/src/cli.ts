@@ -24,6 +24,7 @@ ${SETTING_NAMES.map((name) => `  ${name}`).join('\n')}`;
 
 const builtWebApp = fileURLToPath(new URL('web', import.meta.url));
 const webRoot = existsSync(builtWebApp) ? builtWebApp : undefined;
+const privacyFile = fileURLToPath(new URL('../docs/privacy.md', import.meta.url));
 
 function stopOnSignal(running: { stop(): Promise<void> }): void {
   let stopping: Promise<void> | undefined;
@@ -33,7 +34,7 @@ function stopOnSignal(running: { stop(): Promise<void> }): void {
 }
 
 async function serve(): Promise<void> {
-  const app = await startApp({ settings: readSettings(process.env), webRoot });
+  const app = await startApp({ settings: readSettings(process.env), webRoot, privacyFile });
   stopOnSignal(app);
   console.log(`Campus Safety is running at ${app.context.publicUrl()}`);
   if (!app.context.mailer) console.log('SMTP_URL is not set, so no mail is sent and sign-in codes appear here.');
@@ -43,7 +44,12 @@ async function demo(): Promise<void> {
   const DATA_DIR = mkdtempSync(join(tmpdir(), 'campus-safety-demo-'));
   process.on('exit', () => rmSync(DATA_DIR, { recursive: true, force: true }));
   // No other setting is read, so the demo cannot touch a real database or mail server.
-  const app = await startApp({ settings: readSettings({ PORT: process.env.PORT, DATA_DIR }), webRoot, inMemory: true });
+  const app = await startApp({
+    settings: readSettings({ PORT: process.env.PORT, DATA_DIR }),
+    webRoot,
+    privacyFile,
+    inMemory: true,
+  });
   stopOnSignal(app);
   const lines = await seedDemoCampus(app.context);
   console.log([`The demo is running at ${app.context.publicUrl()}`, ...lines].join('\n'));

@@ -115,7 +115,14 @@ test('the association files name the operator’s apps, and exist only once thos
   for (const { headers } of served) expect(headers.get('content-type')).toContain('application/json');
   expect(await Promise.all(served.map((file) => file.json()))).toMatchObject([
     {
-      applinks: { details: [{ appIDs: ['ABCDE12345.org.campussafety.app'], components: [{ '/': '*' }] }] },
+      applinks: {
+        details: [
+          {
+            appIDs: ['ABCDE12345.org.campussafety.app'],
+            components: [{ '/': '/privacy', exclude: true }, { '/': '*' }],
+          },
+        ],
+      },
       webcredentials: { apps: ['ABCDE12345.org.campussafety.app'] },
     },
     [

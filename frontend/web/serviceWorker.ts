@@ -10,7 +10,7 @@ clientsClaim();
 
 precacheAndRoute(self.__WB_MANIFEST);
 registerRoute(
-  new NavigationRoute(createHandlerBoundToURL('/index.html'), { denylist: [/^\/(api|health|\.well-known)\b/] }),
+  new NavigationRoute(createHandlerBoundToURL('/index.html'), { denylist: [/^\/(api|health|privacy|\.well-known)\b/] }),
 );
 // Code left out of the shell, such as the HEIC decoder, is kept from its first use.
 registerRoute(({ url, sameOrigin }) => sameOrigin && url.pathname.startsWith('/_expo/static/'), new CacheFirst());

@@ -42,6 +42,9 @@ const environment = z.object({
     )
     .optional(),
   MAP_TILE_CREDIT: z.string().optional(),
+  PRIVACY_URL: url(/^https?$/, 'https://www.example.edu/privacy')
+    .transform((address) => new URL(address).href)
+    .optional(),
   TRUST_PROXY: z
     .union([z.stringbool(), list.pipe(z.array(ipRange))], 'must be on, off, or the addresses of your proxies')
     .default(false),

@@ -1,3 +1,4 @@
+import { PRIVACY_PATH } from '@campus/domain/contract/route';
 import type { FastifyInstance } from 'fastify';
 import type { Settings } from '../config/settings';
 
@@ -7,7 +8,7 @@ export function registerAppAssociation(app: FastifyInstance, settings: Settings)
   if (APPLE_TEAM_ID) {
     const apps = [`${APPLE_TEAM_ID}.${APPLE_BUNDLE_ID}`];
     app.get('/.well-known/apple-app-site-association', () => ({
-      applinks: { details: [{ appIDs: apps, components: [{ '/': '*' }] }] },
+      applinks: { details: [{ appIDs: apps, components: [{ '/': PRIVACY_PATH, exclude: true }, { '/': '*' }] }] },
       webcredentials: { apps },
     }));
   }

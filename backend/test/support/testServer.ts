@@ -1,12 +1,14 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import type { User } from '@campus/domain/schemas/account';
 import { startApp } from '../../src/app';
 import { readSettings, type Settings } from '../../src/config/settings';
 import { apiClient, connectSocket, type Api, type RecordingSocket } from './client';
 import { startMailbox } from './mailbox';
 import { createTestDatabase } from './postgres';
+
+const privacyFile = resolve('docs/privacy.md');
 
 export interface TestServerOptions {
   webRoot?: string;
@@ -56,7 +58,15 @@ export async function startTestServer({ webRoot, smtp, store, env, liftRateLimit
     });
   const start = (port: number) => {
     const settings = settingsFor(port);
-    return startApp({ settings, webRoot, clock, liftRateLimits, logStream, print: (line) => printed.push(line) });
+    return startApp({
+      settings,
+      webRoot,
+      privacyFile,
+      clock,
+      liftRateLimits,
+      logStream,
+      print: (line) => printed.push(line),
+    });
   };
   await prepare?.(settingsFor(0));
   let app = await start(Number(env?.PORT ?? 0));

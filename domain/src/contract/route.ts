@@ -1,6 +1,8 @@
 import type * as z from 'zod';
 
 export const API_PREFIX = '/api/v1';
+/** A page of the server's own, not a screen of the app. */
+export const PRIVACY_PATH = '/privacy';
 
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';

@@ -7,6 +7,7 @@ import { Callout, ErrorCallout } from '@/components/common/Callout';
 import { Card } from '@/components/common/Card';
 import { FormField } from '@/components/common/Field';
 import { InstallOffer } from '@/components/common/InstallOffer';
+import { PrivacyLink } from '@/components/common/PrivacyLink';
 import { Welcome } from '@/components/common/Welcome';
 import { StrandedReports } from '@/components/outbox/StrandedReports';
 import { useUnsentOnDevice } from '@/hooks/reports/useOutbox';
@@ -88,6 +89,7 @@ export function SignInScreen(): ReactElement {
       ) : (
         <EmailStep email={email} onSent={(address) => setStep({ email: address, sent: true })} />
       )}
+      <PrivacyLink />
     </Welcome>
   );
 }

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
 import { Choices } from '@/components/common/Chip';
 import { ListRow, SectionLabel, SwitchRow } from '@/components/common/ListRow';
+import { PrivacyLink } from '@/components/common/PrivacyLink';
 import { Screen } from '@/components/common/Screen';
 import { Profile } from '@/components/settings/Profile';
 import { useAccount } from '@/hooks/account/useAccount';
@@ -73,6 +74,7 @@ export function SettingsScreen(): ReactElement {
         <ListRow icon="logout" tone="neutral" title="Sign out" onPress={() => setSheet('signOut')} />
         <ListRow icon="delete-outline" tone="danger" title="Delete account" onPress={() => setSheet('delete')} />
       </Card>
+      <PrivacyLink />
 
       {sheet && <OpenSheet name={sheet} onClose={() => setSheet(null)} />}
     </Screen>
