@@ -20,10 +20,13 @@ function OnDuty(): ReactElement {
       <SwitchRow
         icon="badge"
         title="On duty"
-        detail="Stays connected with the screen off, and uses more battery. If “Staying connected” leaves your notifications, as after a restart, open the app."
+        detail="Stays connected with the screen off. Uses more battery."
         value={onDuty}
         onChange={(on) => changePreferences({ onDuty: on })}
       />
+      {onDuty && (
+        <Callout text="This holds while “Staying connected” is in your notifications. If that goes, as after a restart, open the app." />
+      )}
       {onDuty && notifications !== 'all' && (
         <Callout tone="caution" text="New reports will not notify you until you turn on All notifications." />
       )}
@@ -33,7 +36,7 @@ function OnDuty(): ReactElement {
 
 /** Shows what the server has confirmed, so that it is never on while no mail would come. */
 function MailReplies(): ReactElement {
-  const { email, mailReplies = false } = useAccount().user;
+  const { mailReplies = false } = useAccount().user;
   const change = useChangeProfile();
   return (
     <>
@@ -43,7 +46,7 @@ function MailReplies(): ReactElement {
         detail={
           change.isPending
             ? 'Saving…'
-            : `If a reply to your report is unread for ${MAIL_REPLY_AFTER_MS / MINUTE} minutes, ${email} gets a link, with none of its text.`
+            : `A link with no text, when a reply is unread for ${MAIL_REPLY_AFTER_MS / MINUTE} minutes.`
         }
         value={mailReplies}
         onChange={(on) => change.isPending || change.mutate({ mailReplies: on })}
@@ -62,7 +65,11 @@ export function WhileClosed(): ReactElement {
       <SectionLabel>While the app is closed</SectionLabel>
       <Card>
         {Platform.OS === 'android' && staff && <OnDuty />}
-        <AppText variant="small">{lines.join(' ')}</AppText>
+        {lines.map((line) => (
+          <AppText key={line} variant="small">
+            {line}
+          </AppText>
+        ))}
         {mailEnabled && <MailReplies />}
       </Card>
     </>
