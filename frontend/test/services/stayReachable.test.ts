@@ -243,6 +243,7 @@ describe.each(['android', 'ios'])('a dozing phone on %s', (os) => {
     await sendEmergency();
     await pause(50);
     expect(phone.titles()).toEqual([]);
+    phone.slowTray = true;
     await phone.runPeriodicTask();
     expect(phone.titles()).toEqual(['Emergency: Shelter']);
 

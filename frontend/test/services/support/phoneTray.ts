@@ -1,3 +1,5 @@
+import { setTimeout as pause } from 'node:timers/promises';
+
 const ALARM_USAGE = 4;
 const FALLBACK_CHANNEL = { enableVibrate: true };
 
@@ -43,6 +45,7 @@ export function notificationsModule(phone) {
       if (!phone.channels.has(id)) phone.channels.set(id, settings);
     },
     async scheduleNotificationAsync({ identifier: id, content, trigger: { channelId, seconds } }) {
+      if (phone.slowTray) await pause(100);
       const notification = { id, ...content, channelId, at: Date.now() };
       if (!seconds) return present(phone, notification);
       await remove(true)(id);
