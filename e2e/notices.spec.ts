@@ -1,11 +1,11 @@
-import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { HOUR, MINUTE } from '../domain/src/rules/time';
-import { DESK, HERE, SMALL_PHONE, WEB_ROOT } from './support/browser';
+import { DESK, HERE, SMALL_PHONE } from './support/browser';
 import { button, messageBox, messagesOf, setVisible } from './support/desk';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { description, fillReport } from './support/reportForm';
+import { upgradable } from './support/upgradable';
 
 const PLAN = { destLat: HERE.latitude + 0.001, destLon: HERE.longitude + 0.003, expectedMinutes: 5 };
 const SMALL = { viewport: SMALL_PHONE };
@@ -245,16 +245,6 @@ test('with WebSocket blocked, staff get one calm line and a member gets none', a
   await expectAccessible(desk, 'notices-polling');
   await expect(desk.getByText('No connection')).toHaveCount(0);
   await expect(phone.getByText(/No connection|Live updates/)).toHaveCount(0);
-});
-
-const upgradable = test.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  serverOptions: async ({}, use) => {
-    const webRoot = await mkdtemp(join(tmpdir(), 'campus-safety-web-'));
-    await cp(WEB_ROOT, webRoot, { recursive: true, filter: (file) => !/\.(br|gz)$/.test(file) });
-    await use({ webRoot });
-    await rm(webRoot, { recursive: true });
-  },
 });
 
 /** Changes the web app's files as a new build would. The new one sets `window.upgraded`. */

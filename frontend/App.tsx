@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from '@/components/common/CrashBoundary';
 import { CrashScreen } from '@/components/common/CrashScreen';
@@ -9,13 +9,13 @@ import { useColors } from '@/theme';
 
 export function App(): ReactElement {
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: useColors().page }}>
+    <View style={{ flex: 1, backgroundColor: useColors().page }}>
       <SafeAreaProvider>
         <StatusBar style="auto" />
         <CrashBoundary fallback={(retry) => <CrashScreen onRetry={retry} />}>
           <Entrance />
         </CrashBoundary>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }

@@ -1,5 +1,9 @@
 module.exports = (api) => ({
   presets: ['babel-preset-expo'],
-  // Imports only the Paper components in use, instead of the whole library.
-  plugins: api.env('production') ? ['react-native-paper/babel'] : [],
+  plugins: [
+    // Imports only the Paper components in use, instead of the whole library.
+    ...(api.env('production') ? ['react-native-paper/babel'] : []),
+    // Jest has no import() of its own.
+    ...(api.env('test') ? ['@babel/plugin-transform-dynamic-import'] : []),
+  ],
 });

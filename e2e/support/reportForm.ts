@@ -1,5 +1,8 @@
 import type { Page } from '@playwright/test';
 
+/** What a first visit may download before the form can be used. */
+export const FORM_BUDGET_BYTES = 500_000;
+
 export const sendButton = (page: Page) => page.getByRole('button', { name: /^Send to / });
 export const description = (page: Page) => page.getByLabel('What is happening?');
 

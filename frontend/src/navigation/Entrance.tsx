@@ -14,6 +14,7 @@ import { createQueryClient } from '@/services/api/serverCache';
 import { running } from '@/services/live/deviceLive';
 import { restoreSession } from '@/services/session/credentials';
 import { useSessionStore, type Account } from '@/store/sessionStore';
+import { FetchTheRest } from './FetchTheRest';
 import { MemberApp } from './MemberApp';
 
 function NextStep(): ReactElement | null {
@@ -54,6 +55,7 @@ function SignedOut(): ReactElement {
   return (
     <QueryClientProvider client={client}>
       <SignInScreen />
+      <FetchTheRest />
     </QueryClientProvider>
   );
 }

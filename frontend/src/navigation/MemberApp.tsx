@@ -11,16 +11,13 @@ import { EmergencyOverModal } from '@/screens/alerts/EmergencyOverModal';
 import { JoinAnotherScreen } from '@/screens/auth/JoinScreen';
 import { CheckInScreen } from '@/screens/checkin/CheckInScreen';
 import { AlarmOverlay } from '@/screens/console/escorts/AlarmOverlay';
-import { PlacesScreen } from '@/screens/console/places/PlacesScreen';
 import { EscortRuntime } from '@/screens/escort/EscortRuntime';
 import { EscortScreen } from '@/screens/escort/EscortScreen';
-import { EscortSummaryScreen } from '@/screens/escort/EscortSummaryScreen';
 import { ReportFormScreen } from '@/screens/reports/ReportFormScreen';
 import { ReportThreadScreen } from '@/screens/reports/ReportThreadScreen';
-import { ContactsScreen } from '@/screens/settings/ContactsScreen';
-import { PasskeysScreen } from '@/screens/settings/PasskeysScreen';
 import { useIsDark } from '@/theme';
-import { DeskReportScreen } from './ConsoleTab';
+import { FetchTheRest } from './FetchTheRest';
+import { ContactsScreen, DeskReportScreen, EscortSummaryScreen, PasskeysScreen, PlacesScreen } from './lateScreens';
 import { linking } from './linking';
 import { Notices } from './Notices';
 import { navigation } from './openLink';
@@ -41,7 +38,7 @@ function OwnEscort(): ReactElement {
   return <EscortRuntime frame={(prompt) => <UnderStrips>{prompt}</UnderStrips>} />;
 }
 
-const ALWAYS_MOUNTED = [KeptForOffline, Notices, EmergencyOverModal, OwnEscort, AlarmOverlay];
+const ALWAYS_MOUNTED = [KeptForOffline, Notices, EmergencyOverModal, OwnEscort, AlarmOverlay, FetchTheRest];
 
 export function MemberApp(): ReactElement {
   const { role } = useOrg();

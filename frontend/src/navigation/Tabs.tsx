@@ -8,9 +8,8 @@ import { useReportCounts } from '@/hooks/reports/useReports';
 import { AlertsScreen } from '@/screens/alerts/AlertsScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { MyReportsScreen } from '@/screens/reports/MyReportsScreen';
-import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { useIsDeskSize } from '@/theme';
-import { ConsoleTab } from './ConsoleTab';
+import { ConsoleTab, SettingsScreen } from './lateScreens';
 import { screenFrame } from './screenFrame';
 import { TabBar } from './TabBar';
 

@@ -5,7 +5,7 @@ import { pickFromGallery } from '@/services/media/gallery';
 import { Button, IconButton } from '../common/Button';
 import { Callout, ErrorCallout } from '../common/Callout';
 import { Row, Stack } from '../common/Layout';
-import { CameraModal } from '../photos/CameraModal';
+import { CameraModal } from '../photos/late';
 import { LocalPhotoTile, type LocalPhoto } from '../photos/LocalPhotoTile';
 
 interface Props {

@@ -4,8 +4,10 @@ import { Screen } from '@/components/common/Screen';
 import { Spinner } from '@/components/common/States';
 import { useRunningEscort, useWalk } from '@/hooks/escorts/useEscort';
 import { useGoBack } from '@/hooks/device/useGoBack';
+import { lateScreen } from '../lateScreen';
 import { ActiveEscort } from './ActiveEscort';
-import { EscortSetup } from './EscortSetup';
+
+const EscortSetup = lateScreen('Escort Me', async () => (await import('./EscortSetup')).EscortSetup);
 
 export function EscortScreen(): ReactElement {
   const navigation = useNavigation();

@@ -10,7 +10,7 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Callout } from '@/components/common/Callout';
 import { Stack } from '@/components/common/Layout';
-import { CameraModal } from '@/components/photos/CameraModal';
+import { CameraModal } from '@/components/photos/late';
 import { useReplying } from '@/hooks/reports/useReplying';
 import { usePhotoDrop } from '@/hooks/reports/usePhotoDrop';
 import { useShortcuts } from '@/hooks/device/useShortcuts';

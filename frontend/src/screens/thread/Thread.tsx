@@ -9,7 +9,7 @@ import { Button } from '@/components/common/Button';
 import { Callout } from '@/components/common/Callout';
 import { Stack } from '@/components/common/Layout';
 import { EmptyState, Loaded } from '@/components/common/States';
-import { PhotoViewer } from '@/components/photos/PhotoViewer';
+import { PhotoViewer } from '@/components/photos/late';
 import { useIsInView } from '@/hooks/device/useInView';
 import { useMessages } from '@/hooks/reports/useMessages';
 import { OrgContext, useOrg, useOrgs } from '@/hooks/organizations/useOrgs';

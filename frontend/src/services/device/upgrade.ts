@@ -4,3 +4,7 @@ import { createStore } from 'zustand/vanilla';
 export const upgrade = createStore<{ reload: () => void } | null>(() => null);
 
 export function watchForUpgrades(): void {}
+
+export const isKeptByWorker = (): boolean => false;
+
+export const compareWithReload = (): Promise<void> => Promise.resolve();

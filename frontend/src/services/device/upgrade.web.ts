@@ -9,12 +9,15 @@ const CHECK_MS = 10 * MINUTE;
 
 export const upgrade = createStore<{ reload: () => void } | null>(() => null);
 
+/** A service worker takes over a page only once it holds the whole app. */
+export const isKeptByWorker = (): boolean =>
+  'serviceWorker' in navigator && navigator.serviceWorker.controller !== null;
+
 const scriptsOf = (page: Document): (string | null)[] =>
   Array.from(page.querySelectorAll('script[src]'), (script) => script.getAttribute('src'));
 
-/** Asks for the page as a reload would, from the service worker. A script's name holds its hash. */
-async function compareWithReload(): Promise<void> {
-  if (!navigator.serviceWorker.controller) return;
+/** Asks for the page as a reload would, from the service worker if there is one. A script's name holds its hash. */
+export async function compareWithReload(): Promise<void> {
   const next = new DOMParser().parseFromString(await (await fetch('/index.html')).text(), 'text/html');
   const running = scriptsOf(document);
   const differs = scriptsOf(next).some((script) => !running.includes(script));
@@ -35,5 +38,5 @@ export function watchForUpgrades(): void {
   inForeground.subscribe((visible) => visible && check());
   setInterval(check, CHECK_MS);
   check();
-  inBackground(compareWithReload());
+  if (isKeptByWorker()) inBackground(compareWithReload());
 }
