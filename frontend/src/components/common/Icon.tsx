@@ -20,20 +20,25 @@ export function Icon({ name, size = 24, tone, color }: Props): ReactElement {
   );
 }
 
-export function IconDisc({ name, size = 44, tone = 'brand' }: Omit<Props, 'color'>): ReactElement {
-  const backgroundColor = useColors()[tone].tint;
+export function IconDisc({
+  name,
+  size = 44,
+  tone = 'brand',
+  solid,
+}: Omit<Props, 'color'> & { solid?: boolean }): ReactElement {
+  const colors = useColors()[tone];
   return (
     <View
       style={{
         width: size,
         height: size,
         borderRadius: radius.full,
-        backgroundColor,
+        backgroundColor: solid ? colors.solid : colors.tint,
         alignItems: 'center',
         justifyContent: 'center',
       }}
     >
-      <Icon name={name} size={Math.round(size * 0.54)} tone={tone} />
+      <Icon name={name} size={Math.round(size * 0.54)} color={solid ? colors.onSolid : colors.text} />
     </View>
   );
 }

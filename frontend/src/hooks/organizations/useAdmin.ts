@@ -1,4 +1,4 @@
-import type { categoryChange, newCategory, organizationChange } from '@campus/domain/schemas/organization';
+import type { Category, categoryChange, newCategory, organizationChange } from '@campus/domain/schemas/organization';
 import { useMutation, useQueryClient, type QueryKey, type UseMutationResult } from '@tanstack/react-query';
 import type * as z from 'zod';
 import { api } from '@/services/api/api';
@@ -32,11 +32,15 @@ export function useAddSuggestedCategories(): AdminChange {
   return useAdminChange(CATEGORIES_KEY, (params) => api('addSuggestedCategories', { params }));
 }
 
-/** Adds a category, or changes the one with this id. */
-export function useSaveCategory(
-  id: string | undefined,
-): AdminChange<z.input<typeof newCategory> & z.input<typeof categoryChange>> {
-  return useAdminChange(CATEGORIES_KEY, (params, body) =>
-    id ? api('updateCategory', { params: { id }, body }) : api('createCategory', { params, body }),
-  );
+type CategoryFields = z.input<typeof newCategory> & z.input<typeof categoryChange>;
+
+/** Adds a category, or sends only what differs from `saved`, so that a colleague's change to the rest stays. */
+export function useSaveCategory(saved: Category | undefined): AdminChange<CategoryFields> {
+  return useAdminChange(CATEGORIES_KEY, (params, fields) => {
+    if (!saved) return api('createCategory', { params, body: fields });
+    const changed = Object.entries(fields).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(saved[name as keyof CategoryFields]),
+    );
+    return api('updateCategory', { params: { id: saved.id }, body: Object.fromEntries(changed) });
+  });
 }

@@ -15,15 +15,16 @@ import { useCategories } from '@/hooks/organizations/useCategories';
 import { countOf } from '@/utils/format';
 import { CategorySheet } from './CategorySheet';
 
-function lacksSuggested(categories: Category[]): boolean {
+function missingSuggested(categories: Category[]): string[] {
   const names = new Set(categories.map(({ name }) => foldForSearch(name)));
-  return SUGGESTED_CATEGORIES.some(({ name }) => !names.has(foldForSearch(name)));
+  return SUGGESTED_CATEGORIES.map(({ name }) => name).filter((name) => !names.has(foldForSearch(name)));
 }
 
 export function Categories(): ReactElement {
   const query = useCategories();
   const suggest = useAddSuggestedCategories();
-  const [editing, setEditing] = useState<{ category?: Category }>();
+  const [editing, setEditing] = useState<{ id?: string }>();
+  const missing = missingSuggested(query.data ?? []);
 
   return (
     <Card>
@@ -36,17 +37,26 @@ export function Categories(): ReactElement {
             {categories.map((category) => (
               <ListRow
                 key={category.id}
+                icon={category.icon}
+                tone={!category.active ? 'neutral' : category.urgent ? 'danger' : 'brand'}
                 title={category.name}
                 detail={joinFacts(
                   !category.active && 'Turned off',
+                  category.urgent && 'Urgent',
                   DESK_NAMES[category.defaultDestination],
                   countOf(category.phrases.length, 'phrase'),
+                  !category.urgent && category.urgentPhrases.length > 0 && `${category.urgentPhrases.length} urgent`,
                 )}
-                onPress={() => setEditing({ category })}
+                onPress={() => setEditing({ id: category.id })}
               />
             ))}
             <ErrorCallout error={suggest.error} />
-            {lacksSuggested(categories) && (
+            {missing.length > 0 && categories.length > 0 && (
+              <AppText variant="small" tone="muted">
+                Suggested, and not here yet: {missing.join(', ')}.
+              </AppText>
+            )}
+            {missing.length > 0 && (
               <Button
                 label="Add suggested categories"
                 variant={categories.length > 0 ? 'outlined' : 'filled'}
@@ -58,7 +68,12 @@ export function Categories(): ReactElement {
           </>
         )}
       </Loaded>
-      {editing && <CategorySheet category={editing.category} onClose={() => setEditing(undefined)} />}
+      {editing && (
+        <CategorySheet
+          category={query.data?.find(({ id }) => id === editing.id)}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
     </Card>
   );
 }
