@@ -16,7 +16,7 @@ test('four taps and no typing send a report, and each step shows only once it ha
 }) => {
   await setNumbers(campus);
   const page = await open(campus.reporter, '/', { viewport: SMALL_PHONE });
-  await expect(page.getByRole('button', { name: 'Call emergency services' })).toBeInViewport();
+  await expect(page.getByRole('button', { name: 'Call 911' })).toBeInViewport();
   await expectAccessible(page, 'home');
   const taps = [
     page.getByRole('button', { name: 'Report a Problem' }),

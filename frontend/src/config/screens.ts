@@ -13,7 +13,8 @@ export type TabParams = {
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  ReportForm: undefined;
+  /** `draft` is the id of the draft that is open in it. */
+  ReportForm: { draft?: string } | undefined;
   /** A report's id, or the `clientId` of one that is still on this phone. */
   ReportThread: { id: string };
   DeskReport: { id?: string } | undefined;

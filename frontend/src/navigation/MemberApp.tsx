@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { CrashBoundary } from '@/components/common/CrashBoundary';
 import type { StackParams } from '@/config/screens';
 import { useCampusMap } from '@/hooks/places/useCampusMap';
-import { useCategories } from '@/hooks/organizations/useCategories';
+import { useKeepAllCategories } from '@/hooks/organizations/useCategories';
 import { useOrg } from '@/hooks/organizations/useOrgs';
 import { AlertScreen } from '@/screens/alerts/AlertScreen';
 import { EmergencyOverModal } from '@/screens/alerts/EmergencyOverModal';
@@ -29,7 +29,7 @@ const Stack = createStackNavigator<StackParams>();
 
 /** Fetched from the start, so that the report form has them when there is no signal. */
 function KeptForOffline(): null {
-  useCategories();
+  useKeepAllCategories();
   useCampusMap();
   return null;
 }

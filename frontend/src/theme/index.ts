@@ -4,7 +4,7 @@ import { DESK_MIN_WIDTH } from './spacing';
 
 export type { Tone } from './colors';
 export { COLUMN_WIDTH, radius, space, TOUCH_TARGET } from './spacing';
-export { typography, type TextVariant } from './typography';
+export { scalable, typography, type TextVariant } from './typography';
 
 export function useIsDark(): boolean {
   return useColorScheme() === 'dark';

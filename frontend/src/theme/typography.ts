@@ -1,7 +1,7 @@
 import { Platform, type TextStyle } from 'react-native';
 
 /** Phones scale points by the user's text size. Browsers do that only for `rem`. */
-function scalable(points: number): number {
+export function scalable(points: number): number {
   return Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points;
 }
 

@@ -70,6 +70,7 @@ const ORG = {
   allowAnonymous: true,
   placesVersion: 0,
 };
+/** As release 0.1.0 cached it: with no icon and no urgency. */
 const CATEGORY = {
   id: 'c',
   orgId: 'org',
@@ -86,7 +87,7 @@ test('from a cold start with no network and no GPS fix, the icon’s shortcut an
   await keyValue.set('account/user/preferences/current', '{"permissionsExplained":true}');
   const client = createQueryClient();
   client.setQueryData(['orgs'], [ORG]);
-  client.setQueryData(['categories', 'org'], [CATEGORY]);
+  client.setQueryData(['categories', 'org'], [CATEGORY, { ...CATEGORY, id: 'own', name: 'Ferry' }]);
   await cacheStore.set('queries/user', JSON.stringify({ buster: '1', timestamp: 1, clientState: dehydrate(client) }));
 
   followSessions();
@@ -94,12 +95,16 @@ test('from a cold start with no network and no GPS fix, the icon’s shortcut an
   const find = (role, name) => screen.findByRole(role, { name }, { timeout: 30_000 });
   expect(await find('button', 'Call security')).toBeTruthy();
   expect(screen.getByText(/No connection/)).toBeTruthy();
+  expect(await find('button', /I need help now/)).toBeTruthy();
   await act(async () => QuickActions.addListener.mock.lastCall[0]({ id: 'report' }));
+  fireEvent.press(await find('radio', 'Ferry'));
+  expect(await find('switch', /Happening now/)).not.toBeChecked();
   fireEvent.press(await find('radio', 'Medical'));
   fireEvent.press(await find('checkbox', 'Someone is hurt'));
+  expect(await find('switch', /Happening now/)).toBeChecked();
   fireEvent.press(await find('button', 'Send to security'));
 
   expect(await screen.findByText('Will send when online', {}, { timeout: 30_000 })).toBeTruthy();
-  expect(outboxOf('user').items.getState()).toMatchObject([{ text: 'Someone is hurt', delivered: null }]);
+  expect(outboxOf('user').items.getState()).toMatchObject([{ text: 'Someone is hurt', urgent: true, delivered: null }]);
   expect(require('expo-background-task').registerTaskAsync).toHaveBeenCalled();
 }, 120_000);

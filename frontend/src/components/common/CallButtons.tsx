@@ -19,13 +19,13 @@ export function CallButtons({ org: { securityPhone, emergencyPhone }, urgent }: 
   return (
     <Row wrap style={styles.row}>
       {securityPhone && (
-        <Button {...look} label="Call security" style={styles.short} onPress={() => dial(securityPhone)} />
+        <Button {...look} label="Call security" style={styles.button} onPress={() => dial(securityPhone)} />
       )}
       {emergencyPhone && (
         <Button
           {...look}
-          label="Call emergency services"
-          style={styles.long}
+          label={`Call ${emergencyPhone}`}
+          style={styles.button}
           tone="danger"
           onPress={() => dial(emergencyPhone)}
         />
@@ -36,6 +36,5 @@ export function CallButtons({ org: { securityPhone, emergencyPhone }, urgent }: 
 
 const styles = StyleSheet.create({
   row: { alignItems: 'stretch' },
-  short: { flexGrow: 1, paddingHorizontal: space.sm },
-  long: { flexGrow: 8, flexBasis: 160 },
+  button: { flexGrow: 1, paddingHorizontal: space.sm },
 });

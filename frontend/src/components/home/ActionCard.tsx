@@ -35,7 +35,7 @@ export function ActionCard({ icon, title, line, tone, main, onPress }: Props): R
 }
 
 const useStyles = themedStyles((colors) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: space.lg, paddingVertical: space.lg },
-  main: { minHeight: 140, backgroundColor: colors.brand.solid, borderColor: colors.brand.solid },
+  card: { flexDirection: 'row', alignItems: 'center', gap: space.lg, paddingVertical: space.md },
+  main: { minHeight: 128, backgroundColor: colors.brand.solid, borderColor: colors.brand.solid },
   words: { flex: 1 },
 }));

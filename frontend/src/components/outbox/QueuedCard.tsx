@@ -14,6 +14,7 @@ interface Props {
   item: QueuedReport;
   /** The server's copy, while photos are still to go. */
   report?: Report;
+  campus: string | undefined;
   offline: boolean;
   now: number;
   /** Makes it a short entry of a list. */
@@ -29,8 +30,9 @@ function StateBadge({ item, report, offline }: Pick<Props, 'item' | 'report' | '
 }
 
 /** A report that the server has not confirmed in full. */
-export function QueuedCard({ item, report, offline, now, onPress, children }: Props): ReactElement {
+export function QueuedCard({ item, report, campus, offline, now, onPress, children }: Props): ReactElement {
   const facts = [
+    campus,
     `Written ${formatAge(item.writtenAt, now)}`,
     item.photos.length > 0 && countOf(item.photos.length, 'photo'),
     item.locationOff && 'Location off',

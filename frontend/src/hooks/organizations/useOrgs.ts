@@ -31,6 +31,14 @@ export function useOrgs(): UseQueryResult<Organization[]> {
   });
 }
 
+/** The name of a report's campus, unless it is the user's only one. */
+export function useCampusLabel(report: { orgId: string; orgName?: string } | undefined): string | undefined {
+  const orgs = useOrgs().data ?? [];
+  const org = orgs.find(({ id }) => id === report?.orgId);
+  if (!org) return report?.orgName;
+  return orgs.length > 1 ? org.name : undefined;
+}
+
 /** Joins or creates an organization, and switches to it. */
 export function useJoinOrCreateOrg(): UseMutationResult<Organization, Error, { joinCode: string } | { name: string }> {
   const queryClient = useQueryClient();

@@ -8,11 +8,11 @@ import { goOnUnsaved } from '@/services/storage/failures';
 import { newClientId } from '@/utils/ids';
 import { inBackground } from '@/utils/inBackground';
 import { useAccount } from '../account/useAccount';
-import { useOrg } from '../organizations/useOrgs';
+import { useOrg, useOrgs } from '../organizations/useOrgs';
 
 export interface ReportDraft {
   draft: Draft;
-  /** An older draft, which never fills the form unasked. */
+  /** An abandoned draft, which never fills the form unasked. */
   offered: Draft | undefined;
   problem: string | undefined;
   edit: (change: Partial<Draft>) => void;
@@ -27,12 +27,13 @@ export interface ReportDraft {
 const CANNOT_READ_PHOTO = 'That photo could not be read. Remove it, and add it again.';
 const TOO_MANY_PHOTOS = `A report can have at most ${LIMITS.photosPerReport} photos. The rest were left out.`;
 
-/** The form's contents, written to disk at every change. */
-export function useReportDraft(): ReportDraft {
+/** The form's contents, written to disk at every change. It starts empty, unless `openId` names a recent draft. */
+export function useReportDraft(openId: string | undefined): ReportDraft {
   const userId = useAccount().user.id;
-  const orgId = useOrg().id;
+  const org = useOrg();
+  const orgs = useOrgs().data;
   const { drafts, files } = useMemo(() => ({ drafts: draftsOf(userId), files: photoFiles(userId) }), [userId]);
-  const [draft, setDraft] = useState(() => emptyDraft(orgId));
+  const [draft, setDraft] = useState(() => emptyDraft(org));
   const [others, setOthers] = useState<Draft[]>([]);
   const [problem, setProblem] = useState<string>();
   // Pickers and cameras answer long after the render that opened them.
@@ -67,20 +68,23 @@ export function useReportDraft(): ReportDraft {
   }
 
   const restore = useEffectEvent(async () => {
-    const stored = (await drafts.all()).filter((one) => one.orgId === orgId && one.id !== latest.current.id);
+    const stored = (await drafts.all()).filter(({ id }) => id !== latest.current.id);
     stored.sort((a, b) => b.editedAt - a.editedAt);
-    const untouched = latest.current.editedAt === 0;
-    const fresh = untouched && stored[0] && isFresh(stored[0]) ? stored.shift() : undefined;
-    if (fresh) setDraft((latest.current = fresh));
-    setOthers(stored);
-    stored.filter((one) => !isWorthResuming(one)).forEach(discard);
-    addPhotos(await recoverPicked());
+    const picked = await recoverPicked().catch(() => []);
+    // Photos that outlived the app were picked for the form that was open last.
+    const open = picked.length > 0 ? stored[0] : stored.find(({ id }) => id === openId);
+    if (open && isFresh(open) && latest.current.editedAt === 0) setDraft((latest.current = open));
+    const rest = stored.filter((one) => one !== latest.current);
+    setOthers(rest);
+    rest.filter((one) => !isWorthResuming(one)).forEach(discard);
+    addPhotos(picked);
   });
   useEffect(() => inBackground(exclusive(`drafts/${userId}`, () => restore())), [userId]);
 
   return {
     draft,
-    offered: others[0],
+    // One for a campus that the user has left has no other form to be offered in.
+    offered: others.find(({ orgId }) => orgId === draft.orgId || !orgs?.some(({ id }) => id === orgId)),
     problem,
     edit,
     addPhotos,
@@ -91,7 +95,8 @@ export function useReportDraft(): ReportDraft {
     },
     resume: (older) => {
       setOthers([...others.filter(({ id }) => id !== older.id), ...[latest.current].filter(isWorthResuming)]);
-      edit(older);
+      latest.current = older;
+      edit({});
     },
     forgetSent: () => inTurn(() => drafts.remove(latest.current.id)),
   };

@@ -18,6 +18,7 @@ import { countOf } from '@/utils/format';
 import { HomeAlertBanner } from '../alerts/HomeAlertBanner';
 import { HomeEscortCard } from '../escort/HomeEscortCard';
 import { UnsavedWarning } from '../reports/UnsavedWarning';
+import { HelpNow } from './HelpNow';
 
 /** The advice to call, when a report has not got through to security or nobody there has opened it. */
 function ReportWarning({ unsent }: { unsent: QueuedReport[] }): ReactElement | null {
@@ -64,9 +65,10 @@ export function HomeScreen(): ReactElement {
         main
         icon="report"
         title="Report a Problem"
-        line="Tell security or facilities, even with no signal."
+        line="No signal? It sends when you reconnect."
         onPress={() => navigation.navigate('ReportForm')}
       />
+      <HelpNow />
       <ActionCard
         icon="directions-walk"
         title="Escort Me"

@@ -1,6 +1,6 @@
 import type { Report } from '@campus/domain/schemas/report';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Stack } from '@/components/common/Layout';
 import { PagedList } from '@/components/common/PagedList';
@@ -9,7 +9,9 @@ import { EmptyState } from '@/components/common/States';
 import { QueuedCard } from '@/components/outbox/QueuedCard';
 import { UnsentPhotos } from '@/components/outbox/UnsentPhotos';
 import { ReportCard } from '@/components/reports/ReportCard';
+import { joinFacts } from '@/components/reports/wording';
 import { useDeviceNow, useServerNow } from '@/hooks/device/useNow';
+import { useCampusLabel, useOrg } from '@/hooks/organizations/useOrgs';
 import { useUnsentReports } from '@/hooks/reports/useOutbox';
 import { useHasUnsentReply } from '@/hooks/reports/useReplying';
 import { useMyReports, useReportCounts } from '@/hooks/reports/useReports';
@@ -20,10 +22,15 @@ function OwnCard(props: { report: Report; now: number; onPress: () => void }): R
   return <ReportCard {...props} side="reporter" replyNotSent={useHasUnsentReply(props.report, 'reporter')} />;
 }
 
+function UnsentCard(props: Omit<ComponentProps<typeof QueuedCard>, 'campus'>): ReactElement {
+  return <QueuedCard {...props} campus={useCampusLabel(props.item)} />;
+}
+
 export function MyReportsScreen(): ReactElement {
   const navigation = useNavigation();
   const reports = useMyReports();
   const open = useReportCounts().data?.mineOpen;
+  const campus = useCampusLabel({ orgId: useOrg().id });
   const now = useServerNow();
   const deviceNow = useDeviceNow();
   const offline = useStore(connection) === 'offline';
@@ -32,7 +39,7 @@ export function MyReportsScreen(): ReactElement {
   const show = (id: string): void => navigation.navigate('ReportThread', { id });
 
   return (
-    <Screen title="My Reports" subtitle={open ? `${open} open` : undefined} layout="fill">
+    <Screen title="My Reports" subtitle={joinFacts(campus, Boolean(open) && `${open} open`) || undefined} layout="fill">
       <PagedList
         query={{ ...reports, data: whole ?? (queued.length > 0 && offline ? [] : undefined) }}
         keyOf={({ id }) => id}
@@ -42,7 +49,7 @@ export function MyReportsScreen(): ReactElement {
             <Stack>
               <UnsavedWarning items={queued} />
               {queued.map((item) => (
-                <QueuedCard
+                <UnsentCard
                   key={item.clientId}
                   item={item}
                   report={reports.data?.find(({ clientId }) => clientId === item.clientId)}
@@ -51,7 +58,7 @@ export function MyReportsScreen(): ReactElement {
                   onPress={() => show(item.clientId)}
                 >
                   {item.delivered && <UnsentPhotos item={item} />}
-                </QueuedCard>
+                </UnsentCard>
               ))}
             </Stack>
           )

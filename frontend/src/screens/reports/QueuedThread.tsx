@@ -5,6 +5,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Button, IconButton } from '@/components/common/Button';
+import { CallButtons } from '@/components/common/CallButtons';
 import { Callout, ErrorCallout } from '@/components/common/Callout';
 import { Screen } from '@/components/common/Screen';
 import { ConfirmSheet } from '@/components/common/Sheet';
@@ -15,7 +16,7 @@ import { StrandedReports } from '@/components/outbox/StrandedReports';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useGoBack } from '@/hooks/device/useGoBack';
 import { useDeviceNow } from '@/hooks/device/useNow';
-import { useOrg, useOrgs } from '@/hooks/organizations/useOrgs';
+import { useCampusLabel, useOrgs } from '@/hooks/organizations/useOrgs';
 import { useOutbox, useStrandedReports, useUnsavedAmong } from '@/hooks/reports/useOutbox';
 import { draftFrom, draftsOf } from '@/services/drafts/draft';
 import { refusalOf, UNTRIED, type QueuedReport } from '@/services/outbox/item';
@@ -29,14 +30,13 @@ function WaysOut({ item, code }: { item: QueuedReport; code: string }): ReactEle
   const navigation = useNavigation();
   const outbox = useOutbox();
   const userId = useAccount().user.id;
-  const orgId = useOrg().id;
   const retry = (change: Partial<QueuedReport>): void =>
     inBackground(outbox.change(item.clientId, (current) => ({ ...current, ...UNTRIED, ...change })));
   const edit = useMutation({
     mutationFn: async () => {
-      const draft = { ...draftFrom(item), orgId };
+      const draft = draftFrom(item);
       await draftsOf(userId).set(draft.id, draft).catch(goOnUnsaved);
-      navigation.dispatch(StackActions.replace('ReportForm'));
+      navigation.dispatch(StackActions.replace('ReportForm', { draft: draft.id }));
       await outbox.release(item.clientId);
     },
   });
@@ -61,6 +61,7 @@ export function QueuedThread({ item }: { item: QueuedReport }): ReactElement {
   const now = useDeviceNow(SECOND);
   const offline = useStore(connection) === 'offline';
   const org = useOrgs().data?.find(({ id }) => id === item.orgId);
+  const campus = useCampusLabel(item);
   const [discarding, setDiscarding] = useState(false);
   const refusal = refusalOf(item);
   const saved = useUnsavedAmong([item]).length === 0;
@@ -83,8 +84,13 @@ export function QueuedThread({ item }: { item: QueuedReport }): ReactElement {
       <UnsavedWarning items={[item]} />
       <StrandedReports items={stranded} why="leftCampus" />
       {refusal && stranded.length === 0 && <Callout tone="danger" icon="error-outline" text={refusal.message} />}
-      {org && isUndeliveredTooLong(item, now) && <CallAdvice why="undelivered" org={org} />}
-      <QueuedCard item={item} offline={offline} now={now}>
+      {org &&
+        (isUndeliveredTooLong(item, now) ? (
+          <CallAdvice why="undelivered" org={org} />
+        ) : (
+          item.urgent && <CallButtons org={org} urgent />
+        ))}
+      <QueuedCard item={item} campus={campus} offline={offline} now={now}>
         <QueuedPhotos item={item} />
       </QueuedCard>
       <ConfirmSheet

@@ -2,7 +2,8 @@ import { DESTINATIONS } from '@campus/domain/rules/access';
 import { LIMITS } from '@campus/domain/rules/limits';
 import { hasContent, locationNote, reportText } from '@campus/domain/schemas/report';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import type { StackNavigationProp } from '@react-navigation/stack';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
@@ -14,20 +15,26 @@ import { Stack } from '@/components/common/Layout';
 import { SectionLabel, SwitchRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
 import { EmptyState, Loaded } from '@/components/common/States';
+import { BroughtIntoView } from '@/components/reportForm/BroughtIntoView';
+import { CategoryTiles, offeredCategories } from '@/components/reportForm/CategoryTiles';
 import { DraftOffer } from '@/components/reportForm/DraftOffer';
 import { PhotoPicker } from '@/components/reportForm/PhotoPicker';
 import { Phrases } from '@/components/reportForm/Phrases';
 import { WhereCard } from '@/components/reportForm/WhereCard';
+import type { ScreenProps, StackParams } from '@/config/screens';
 import { useCampusMap } from '@/hooks/places/useCampusMap';
 import { useCategories } from '@/hooks/organizations/useCategories';
 import { useDeskStaffing } from '@/hooks/organizations/useDeskStaffing';
 import { useGoBack } from '@/hooks/device/useGoBack';
 import { useLocalPhotos } from '@/hooks/reports/useLocalPhotos';
-import { useOrg } from '@/hooks/organizations/useOrgs';
+import { OrgContext, useCampusLabel, useOrg, useOrgs } from '@/hooks/organizations/useOrgs';
 import { usePhotoDrop } from '@/hooks/reports/usePhotoDrop';
 import { usePosition } from '@/hooks/device/usePosition';
-import { useReportDraft } from '@/hooks/reports/useReportDraft';
+import { useReportDraft, type ReportDraft } from '@/hooks/reports/useReportDraft';
 import { useSendReport } from '@/hooks/reports/useSendReport';
+import { isUrgent, recategorized, reworded } from '@/services/drafts/draft';
+import { newClientId } from '@/utils/ids';
+import { LeftCampusForm } from './LeftCampusForm';
 
 const DESK_CHOICES = DESTINATIONS.map((value) => ({ value, label: value === 'security' ? 'Security' : 'Facilities' }));
 
@@ -51,11 +58,14 @@ function NoCategories(): ReactElement {
   );
 }
 
-export function ReportFormScreen(): ReactElement {
+function ReportForm({ form }: { form: ReportDraft }): ReactElement {
   const navigation = useNavigation();
   const org = useOrg();
   const categories = useCategories();
-  const { draft, edit, offered, ...form } = useReportDraft();
+  const campusLabel = useCampusLabel({ orgId: org.id });
+  const { draft, edit, offered } = form;
+  // One form has one id, so a double tap makes one report.
+  const [clientId] = useState(newClientId);
   const photos = useLocalPhotos(draft.photoNames);
   const { access, ask, fix } = usePosition();
   const sending = useSendReport();
@@ -63,7 +73,7 @@ export function ReportFormScreen(): ReactElement {
   const [tried, setTried] = useState(false);
   usePhotoDrop(form.addPhotos);
 
-  const choices = categories.data?.filter(({ id, active }) => active || id === draft.categoryId) ?? [];
+  const choices = offeredCategories(categories.data ?? [], draft.categoryId);
   const category = choices.find(({ id }) => id === draft.categoryId);
   const destination = draft.destination ?? category?.defaultDestination ?? 'security';
   const staffed = useDeskStaffing(destination);
@@ -87,7 +97,7 @@ export function ReportFormScreen(): ReactElement {
       form.forgetSent();
       navigation.dispatch(StackActions.replace('ReportThread', { id }));
     };
-    sending.mutate({ draft, category, location, locationOff }, { onSuccess });
+    sending.mutate({ clientId, draft, category, location, locationOff }, { onSuccess });
   }
 
   // Beside Send as well as beside its field, which may be off screen.
@@ -122,30 +132,33 @@ export function ReportFormScreen(): ReactElement {
   );
 
   return (
-    <Screen title="Report a Problem" onBack={useGoBack()} footer={footer} scrollRef={scroll}>
+    <Screen title="Report a Problem" subtitle={campusLabel} onBack={useGoBack()} footer={footer} scrollRef={scroll}>
       <CallButtons org={org} />
       <Loaded query={categories}>
         {() =>
           choices.length === 0 ? (
             <NoCategories />
           ) : (
-            <Stack gap="sm">
-              <SectionLabel>Category</SectionLabel>
-              <Choices
-                label="Category"
-                options={choices.map(({ id, name }) => ({ value: id, label: name }))}
-                value={category?.id}
-                onChange={(categoryId) => edit({ categoryId, destination: null })}
-              />
-            </Stack>
+            <CategoryTiles
+              categories={choices}
+              chosen={category}
+              onChoose={(next) => edit(recategorized(draft, category, next))}
+            />
           )
         }
       </Loaded>
       {category && category.phrases.length > 0 && (
-        <Stack gap="sm">
-          <SectionLabel>Tap what fits</SectionLabel>
-          <Phrases phrases={category.phrases} text={draft.text} onText={(text) => edit({ text })} />
-        </Stack>
+        <BroughtIntoView key={category.id} within={scroll}>
+          <Phrases phrases={category.phrases} text={draft.text} onText={(text) => edit(reworded(draft, text))} />
+        </BroughtIntoView>
+      )}
+      {category && (
+        <SwitchRow
+          title="Happening now"
+          detail="Staff see it before other reports."
+          value={isUrgent(draft, category)}
+          onChange={(urgent) => edit({ urgent })}
+        />
       )}
       {offered && <DraftOffer draft={offered} onResume={form.resume} onDiscard={form.discard} />}
       <Field
@@ -187,11 +200,33 @@ export function ReportFormScreen(): ReactElement {
       {(org.allowAnonymous || draft.anonymous) && (
         <SwitchRow
           title="Hide my name from staff"
-          detail="They can still reply. The server knows who you are, and its operator could find out."
+          detail="Officers won't see your name. Campus IT could trace it."
           value={draft.anonymous}
           onChange={(anonymous) => edit({ anonymous })}
         />
       )}
     </Screen>
+  );
+}
+
+/** A report belongs to one campus, whichever the rest of the app shows. */
+export function ReportFormScreen({ route }: ScreenProps<'ReportForm'>): ReactElement {
+  const navigation = useNavigation<StackNavigationProp<StackParams, 'ReportForm'>>();
+  const openId = route.params?.draft;
+  const form = useReportDraft(openId);
+  const { id, orgId, editedAt } = form.draft;
+  const org = useOrgs().data?.find((one) => one.id === orgId);
+
+  // The address names the draft, so a reload finds it and a new report does not.
+  const begun = editedAt > 0;
+  useEffect(() => {
+    if (begun && id !== openId) navigation.setParams({ draft: id });
+  }, [navigation, begun, id, openId]);
+
+  if (!org) return <LeftCampusForm form={form} />;
+  return (
+    <OrgContext value={org}>
+      <ReportForm form={form} />
+    </OrgContext>
   );
 }

@@ -1,6 +1,7 @@
 import { isUnseenTooLong } from '@campus/domain/rules/delivery';
 import { canWithdraw } from '@campus/domain/rules/status';
 import { SECOND } from '@campus/domain/rules/time';
+import { isStillUrgent } from '@campus/domain/rules/urgency';
 import { clientIdSchema } from '@campus/domain/schemas/common';
 import type { Report } from '@campus/domain/schemas/report';
 import { useNavigation } from '@react-navigation/native';
@@ -9,6 +10,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton } from '@/components/common/Button';
+import { CallButtons } from '@/components/common/CallButtons';
 import { Screen } from '@/components/common/Screen';
 import { ConfirmSheet } from '@/components/common/Sheet';
 import { EmptyState, Loaded } from '@/components/common/States';
@@ -17,7 +19,7 @@ import { DeliverySteps } from '@/components/outbox/DeliverySteps';
 import type { ScreenProps, StackParams } from '@/config/screens';
 import { useGoBack } from '@/hooks/device/useGoBack';
 import { useServerNow } from '@/hooks/device/useNow';
-import { useOrgs } from '@/hooks/organizations/useOrgs';
+import { useCampusLabel, useOrgs } from '@/hooks/organizations/useOrgs';
 import { useOutbox, useStrandedReports } from '@/hooks/reports/useOutbox';
 import { useDeleteReport, useMyReports, useReport } from '@/hooks/reports/useReports';
 import type { QueuedReport } from '@/services/outbox/item';
@@ -37,7 +39,7 @@ function DeliveryStatus({ report, item }: { report: Report; item: QueuedReport |
     <ScrollView tabIndex={0} style={styles.delivery} contentContainerStyle={styles.deliveryContent}>
       <DeliverySteps report={report} saved={storageWorks} />
       {item && <UnsavedWarning items={[item]} />}
-      {org && overdue && <CallAdvice why="unseen" org={org} />}
+      {org && (overdue ? <CallAdvice why="unseen" org={org} /> : isStillUrgent(report) && <CallButtons org={org} />)}
     </ScrollView>
   );
 }
@@ -46,6 +48,7 @@ function DeliveredThread({ reportId, item }: { reportId: string; item: QueuedRep
   const goBack = useGoBack();
   const outbox = useOutbox();
   const report = useReport(reportId).data;
+  const campus = useCampusLabel(report);
   const deletion = useDeleteReport();
   const [deleting, setDeleting] = useState(false);
 
@@ -57,6 +60,7 @@ function DeliveredThread({ reportId, item }: { reportId: string; item: QueuedRep
   return (
     <Screen
       title="Your report"
+      subtitle={campus}
       layout="fill"
       onBack={goBack}
       actions={

@@ -27,11 +27,14 @@ export type QueuedPhoto = z.infer<typeof photoSchema>;
 const contentSchema = z.object({
   clientId: z.string(),
   orgId: z.string(),
+  orgName: z.string().optional(),
   categoryId: z.string(),
   categoryName: z.string(),
   destination: destinationSchema,
   text: z.string(),
   anonymous: z.boolean(),
+  /** Left out, the server decides by the category and the text. */
+  urgent: z.boolean().optional(),
   location: storedLocationSchema.nullable(),
   locationNote: z.string(),
   locationOff: z.boolean(),

@@ -36,13 +36,13 @@ export interface Outcome {
 const ageOf = (time: number, { now }: StepContext): number => Math.max(0, Math.round(now() - time));
 
 async function create(sent: QueuedReport, context: StepContext): Promise<Outcome> {
-  const { clientId, categoryId, destination, text, anonymous, location, locationNote, locationOff } = sent;
+  const { clientId, categoryId, destination, text, anonymous, urgent, location, locationNote, locationOff } = sent;
   const report = await context.api('createReport', {
     asUser: context.userId,
     signal: context.signal,
     params: { id: sent.orgId },
     body: {
-      ...{ clientId, categoryId, destination, text, anonymous, locationNote, locationOff },
+      ...{ clientId, categoryId, destination, text, anonymous, urgent, locationNote, locationOff },
       ...(location && {
         lat: location.lat,
         lon: location.lon,
