@@ -8,6 +8,7 @@ import {
   type TestUser,
 } from '../../backend/test/support/testServer';
 import { newDevice, rememberSession, WEB_ROOT } from './browser';
+import { scrollBeforePressing } from './scrollFirst';
 
 export { expect };
 
@@ -35,6 +36,7 @@ export const test = base.extend<Fixtures>({
     const pages: Page[] = [];
     await use(async (user, path = '/', options) => {
       const page = await newDevice(browser, server.url, options);
+      scrollBeforePressing(page);
       pages.push(page);
       if (user) await rememberSession(page, user);
       const context = page.context();

@@ -1,5 +1,6 @@
 import { cacheNames, clientsClaim } from 'workbox-core';
-import { createHandlerBoundToURL, getCacheKeyForURL, precacheAndRoute } from 'workbox-precaching';
+import { addPlugins, createHandlerBoundToURL, getCacheKeyForURL, precacheAndRoute } from 'workbox-precaching';
+import { RangeRequestsPlugin } from 'workbox-range-requests';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 import { CacheFirst } from 'workbox-strategies';
 
@@ -12,6 +13,8 @@ const LATE_FILES_KEPT = 60;
 void self.skipWaiting();
 clientsClaim();
 
+// WebKit stops a looping sound if a request for part of its file gets the whole.
+addPlugins([new RangeRequestsPlugin()]);
 precacheAndRoute(self.__WB_MANIFEST);
 registerRoute(
   new NavigationRoute(createHandlerBoundToURL('/index.html'), { denylist: [/^\/(api|health|privacy|\.well-known)\b/] }),

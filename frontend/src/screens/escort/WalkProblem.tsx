@@ -14,8 +14,13 @@ import { formatSpan } from '@/utils/format';
 
 const NOT_SHARED = 'Your position is not being shared.';
 
+interface Props {
+  walk: Walk;
+  now: number;
+}
+
 /** The one thing that most limits what security can see, if there is any. */
-export function WalkProblem({ walk, now }: { walk: Walk; now: number }): ReactElement | null {
+function WorstProblem({ walk, now }: Props): ReactElement | null {
   const access = useTrackingAccess();
   const approximate = useLocationApproximate();
   const tracking = useTracking();
@@ -25,7 +30,6 @@ export function WalkProblem({ walk, now }: { walk: Walk; now: number }): ReactEl
   const { cadence, escort } = walk;
   const caution = { tone: 'caution', icon: 'location-searching' } as const;
 
-  if (walk.safeAt !== null) return null;
   if (!isTrackedHere(walk) && !track.isSuccess)
     return (
       <Callout
@@ -69,10 +73,6 @@ export function WalkProblem({ walk, now }: { walk: Walk; now: number }): ReactEl
         : `This phone has found no position for ${formatSpan(now - tracking.lastFixAt)}.`;
     return <Callout {...caution} text={text} />;
   }
-  if (battery === 'critical')
-    return (
-      <Callout tone="danger" icon="battery-alert" text="Your phone may die soon. Security sees your battery level." />
-    );
   if (battery === 'low' && !isAlarmed(walk))
     return (
       <Callout
@@ -84,4 +84,16 @@ export function WalkProblem({ walk, now }: { walk: Walk; now: number }): ReactEl
   if (isApproximate(escort.lastPoint?.accuracyM))
     return <Callout {...caution} text="Your location is approximate. Security sees only the area that you are in." />;
   return null;
+}
+
+/** A dying battery is said whatever else is wrong. */
+export function WalkProblem({ walk, now }: Props): ReactElement | null {
+  const dying = batteryBand(usePowerStatus()?.pct) === 'critical';
+  if (walk.safeAt !== null) return null;
+  return (
+    <>
+      {dying && <Callout tone="danger" icon="battery-alert" text="Your phone may die soon." />}
+      <WorstProblem walk={walk} now={now} />
+    </>
+  );
 }

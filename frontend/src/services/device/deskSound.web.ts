@@ -7,8 +7,7 @@ import type { DeskSound } from './types';
 const blocked = createStore(() => true);
 
 function load(source: number, loop: boolean): HTMLAudioElement {
-  // The query takes it past the service worker, which answers a range request with the whole file. WebKit then stops.
-  return Object.assign(new Audio(), { preload: 'none', loop, src: `${Asset.fromModule(source).uri}?ranges` });
+  return Object.assign(new Audio(), { preload: 'none', loop, src: Asset.fromModule(source).uri });
 }
 
 // These last as long as the page, since Safari grants playback to an element and not to the page.
