@@ -75,6 +75,7 @@ test('the news lists an urgent report to its own desk until it is acknowledged, 
     ['Flood'],
     [],
   ]);
+  expect(JSON.stringify(await admin.call('getNews'))).not.toContain(reporter.user.id);
   await setStatus(knife, 'acknowledged');
   await reporter.call('deleteReport', at(flood));
   expect(await ringing(admin)).toEqual([]);

@@ -3,7 +3,7 @@ import { OPEN_STATUSES } from '@campus/domain/rules/status';
 import type { Page } from '@campus/domain/schemas/common';
 import type { UrgentReport } from '@campus/domain/schemas/news';
 import { sql } from 'kysely';
-import type { Db, StoredStatus } from '../database/tables';
+import type { Db, ReportRow, StoredStatus } from '../database/tables';
 import { contains, fetchPage, NUMBER_THEN_ID, seek, type Order, type PageRequest } from './paging';
 import { unreadReportIds } from './reportNews';
 
@@ -62,17 +62,20 @@ export function pageQueue(db: Db, selection: ReportSelection, page: PageRequest)
   return fetchPage(db.selectFrom(merged).selectAll(), QUEUE, { limit: page.limit });
 }
 
+type WaitingReport = Omit<UrgentReport, 'createdAt' | 'mine'> & Pick<ReportRow, 'createdAt' | 'reporterId'>;
+
 /** Oldest first. */
 export function waitingUrgentReports(
   db: Db,
   orgId: string,
   desks: readonly Destination[],
   limit: number,
-): Promise<(Omit<UrgentReport, 'createdAt'> & { createdAt: number })[]> {
+): Promise<WaitingReport[]> {
   return db
     .selectFrom('reports')
     .innerJoin('categories', 'categories.id', 'reports.categoryId')
     .select(['reports.id as reportId', 'reports.orgId', 'name as categoryName', 'text', 'address', 'createdAt'])
+    .select('reporterId')
     .where('reports.orgId', '=', orgId)
     .where('destination', 'in', desks)
     .where('status', '=', 'submitted')

@@ -34,6 +34,8 @@ const urgentReportSchema = z.object({
   /** Its start. */
   text: z.string(),
   address: z.string().nullable(),
+  /** The caller wrote it. */
+  mine: z.boolean(),
   createdAt: instant,
 });
 export type UrgentReport = z.infer<typeof urgentReportSchema>;

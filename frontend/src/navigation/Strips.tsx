@@ -1,6 +1,7 @@
 import { isStaff } from '@campus/domain/rules/access';
 import { STAFF_POLL_MS } from '@campus/domain/rules/delivery';
 import { SECOND } from '@campus/domain/rules/time';
+import type { UrgentReport } from '@campus/domain/schemas/news';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,11 +10,13 @@ import { CrashBoundary } from '@/components/common/CrashBoundary';
 import { Strip, type StripProps } from '@/components/common/Strip';
 import { joinFacts } from '@/components/reports/wording';
 import { useWaitingNotices } from '@/hooks/notices/useNotices';
-import { useOrg } from '@/hooks/organizations/useOrgs';
+import { useOrg, useOrgs } from '@/hooks/organizations/useOrgs';
+import { useUrgentReports } from '@/hooks/reports/useReports';
 import { upgrade } from '@/services/device/upgrade';
 import { running } from '@/services/live/deviceLive';
-import { dismissNotice, isLasting } from '@/services/notifications/inApp';
+import { dismissNotice, isLasting, linksOnScreen } from '@/services/notifications/inApp';
 import { connection } from '@/services/websocket/realtime';
+import { countOf } from '@/utils/format';
 import { openLink } from './openLink';
 
 /** The newest emergency. The others follow it as it is read or dismissed. */
@@ -31,6 +34,30 @@ function useEmergencyStrip(): StripProps | undefined {
       lines: 2,
       onOpen: () => openLink(notice.link),
       onDismiss: () => dismissNotice(notice.id),
+    }
+  );
+}
+
+const linkTo = ({ reportId }: UrgentReport): string => `/console/reports/${reportId}`;
+
+/** Stays until each is acknowledged. It leads to the longest wait that is not already on screen. */
+function useUrgentStrip(): StripProps | undefined {
+  const waiting = useUrgentReports();
+  const onScreen = useStore(linksOnScreen);
+  const orgs = useOrgs().data ?? [];
+  const report = waiting.find((each) => !onScreen.includes(linkTo(each))) ?? waiting[0];
+  return (
+    report && {
+      icon: 'priority-high',
+      tone: 'danger',
+      urgent: true,
+      heading: joinFacts(
+        `${countOf(waiting.length, 'urgent report')} not acknowledged`,
+        orgs.length > 1 ? orgs.find(({ id }) => id === report.orgId)?.name : undefined,
+      ),
+      text: joinFacts(report.text || report.categoryName, report.address ?? undefined),
+      lines: 1,
+      onOpen: () => openLink(linkTo(report)),
     }
   );
 }
@@ -79,7 +106,13 @@ function useUpgradeStrip(mayReload: boolean): StripProps | undefined {
 
 function Strips({ mayReload }: { mayReload: boolean }): ReactNode {
   const { top } = useSafeAreaInsets();
-  const strips = [useConnectionStrip(), useUpgradeStrip(mayReload), useEscortStrip(), useEmergencyStrip()];
+  const strips = [
+    useConnectionStrip(),
+    useUpgradeStrip(mayReload),
+    useEscortStrip(),
+    useEmergencyStrip(),
+    useUrgentStrip(),
+  ];
   return strips
     .filter((strip) => strip !== undefined)
     .map((strip, at) => <Strip key={strip.icon} {...strip} topInset={at === 0 ? top : 0} />);

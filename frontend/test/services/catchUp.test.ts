@@ -242,3 +242,31 @@ test('a blocked socket is no lost connection while requests work', async () => {
   await pass(4 * SECOND);
   expect(phone.connection).toBe('polling');
 });
+
+test('urgent reports ring until the last is acknowledged, read or not, but not in their writer’s hand', async () => {
+  const campus = await createCampus(server);
+  const [desk, writer] = [await deviceOf(campus.dispatcher), await deviceOf(campus.admin)];
+  const acknowledge = async ({ id }) => {
+    await campus.dispatcher.call('changeStatus', { params: { id }, body: { status: 'acknowledged' } });
+    await desk.live.catchUp();
+  };
+  const ringsOn = async (device) => {
+    const before = device.chimes;
+    await pass(10 * SECOND);
+    return device.chimes > before;
+  };
+  const reports = [];
+  for (const count of [1, 2]) {
+    reports.push(await campus.sendReport({ text: 'Knife', urgent: true }, campus.admin));
+    await soon(() => expect(desk.delivered).toHaveLength(count));
+  }
+  expect([...desk.tray]).toEqual(['desk/urgent']);
+  expect(JSON.stringify(desk.delivered)).not.toContain('Knife');
+
+  await campus.dispatcher.call('markReportSeen', { params: { id: reports[1].id } });
+  await acknowledge(reports[0]);
+  expect(await ringsOn(desk)).toBe(true);
+  await acknowledge(reports[1]);
+  expect([await ringsOn(desk), desk.tray.size]).toEqual([false, 0]);
+  expect([writer.chimes, writer.delivered.filter(({ id }) => id.startsWith('desk/'))]).toEqual([0, []]);
+});

@@ -42,13 +42,18 @@ async function reportNewsOf(
   };
 }
 
-async function urgentReportsOf(db: Db, orgs: Organization[]): Promise<UrgentReport[]> {
+async function urgentReportsOf(db: Db, userId: string, orgs: Organization[]): Promise<UrgentReport[]> {
   const waiting = [];
   for (const { id, role } of orgs.filter(({ role }) => isStaff(role)))
     waiting.push(...(await waitingUrgentReports(db, id, desksOf(role), LIMITS.newsItems)));
   return waiting
     .sort((a, b) => a.createdAt - b.createdAt)
-    .map((report) => ({ ...report, text: startOf(report.text), createdAt: iso(report.createdAt) }));
+    .map(({ reporterId, ...report }) => ({
+      ...report,
+      mine: reporterId === userId,
+      text: startOf(report.text),
+      createdAt: iso(report.createdAt),
+    }));
 }
 
 /** One answer with all that a device compares with what it has announced. */
@@ -62,7 +67,7 @@ export async function getNews(context: Context, caller: Caller): Promise<News> {
     alerts: await allPages((page) => alertsOf(context, orgIds, { ...page, active: true })),
     escortId: (await runningEscortsOf(context.db, caller.id))[0]?.id ?? null,
     alarms: guards ? await allPages((page) => listAlarms(context, caller, page)) : [],
-    urgent: await urgentReportsOf(context.db, orgs),
+    urgent: await urgentReportsOf(context.db, caller.id, orgs),
     ...(await reportNewsOf(context.db, caller.id, orgs)),
     serverTime: iso(context.clock.now()),
   };

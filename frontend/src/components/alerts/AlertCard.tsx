@@ -8,6 +8,7 @@ import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Row, Stack } from '../common/Layout';
+import { LinkedText } from '../common/LinkedText';
 import { joinFacts } from '../reports/wording';
 import { SEVERITY_LOOKS } from './severity';
 
@@ -37,9 +38,7 @@ export function AlertCard({ alert, now, orgName, children }: Props): ReactElemen
           <AppText variant="heading" tone={ink}>
             {alert.title}
           </AppText>
-          <AppText tone={ink} selectable>
-            {alert.body}
-          </AppText>
+          <LinkedText text={alert.body} tone={ink} />
         </Stack>
         <Row>
           <Icon name="schedule" size={16} />

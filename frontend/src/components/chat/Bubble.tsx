@@ -8,6 +8,7 @@ import { formatTime } from '@/utils/format';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Layout';
+import { LinkedText } from '../common/LinkedText';
 import { joinFacts } from '../reports/wording';
 
 const TITLES: Partial<Record<Role, string>> = {
@@ -42,11 +43,7 @@ export function Bubble({ message, ours, named, ticked, receipt, photo, ref }: Pr
         </AppText>
       )}
       {photo}
-      {message.text !== '' && (
-        <AppText selectable color={ours ? brand.onSolid : ink}>
-          {message.text}
-        </AppText>
-      )}
+      {message.text !== '' && <LinkedText text={message.text} color={ours ? brand.onSolid : ink} />}
       <Row gap="xs" style={styles.time}>
         <AppText variant="tiny" color={quiet}>
           {joinFacts(formatTime(message.createdAt), receipt && RECEIPTS[receipt])}

@@ -6,6 +6,7 @@ import { useMemo, type ReactElement } from 'react';
 import { formatSpan, formatTime } from '@/utils/format';
 import { Stack } from '../common/Layout';
 import { ListRow } from '../common/ListRow';
+import { CallerDetails } from '../console/CallerDetails';
 import { formatPoint } from '../map/formatPoint';
 import { BATTERY_TONES, batteryForStaff, destinationOf } from './wording';
 
@@ -22,6 +23,7 @@ export function EscortFacts({ escort, places, now }: Props): ReactElement {
   const place = useMemo(() => point && placeAt(point, places), [point, places]);
   return (
     <Stack gap="sm">
+      <CallerDetails phone={escort.alarm?.walkerPhone} note={escort.alarm?.responderNote} />
       {point ? (
         <ListRow
           icon="place"

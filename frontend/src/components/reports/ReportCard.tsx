@@ -1,5 +1,6 @@
 import { DESK_NAMES, type Side } from '@campus/domain/rules/access';
 import { ESCALATE_AFTER_MS } from '@campus/domain/rules/delivery';
+import { isStillUrgent } from '@campus/domain/rules/urgency';
 import type { Report } from '@campus/domain/schemas/report';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,7 +10,7 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Row } from '../common/Layout';
 import { Fact } from './Fact';
-import { StatusBadge } from './StatusBadge';
+import { StatusBadge, UrgentBadge } from './StatusBadge';
 import { photosArriving, placeName, waitedOffline } from './wording';
 
 interface Props {
@@ -24,13 +25,15 @@ interface Props {
 export function ReportCard({ report, side, now, selected, replyNotSent, onPress }: Props): ReactElement {
   const { text, photos, destination } = report;
   const waitedMs = now - Date.parse(report.createdAt);
+  const urgent = side === 'desk' && isStillUrgent(report);
   const place = placeName(report);
   return (
-    <Card tone={selected ? 'brand' : undefined} onPress={onPress} style={styles.card}>
+    <Card tone={selected ? 'brand' : urgent ? 'danger' : undefined} onPress={onPress} style={styles.card}>
       <Row wrap>
         <AppText variant="strong" style={styles.title}>
           {report.categoryName}
         </AppText>
+        {urgent && <UrgentBadge />}
         <StatusBadge status={report.status} withdrawn={report.withdrawn} />
       </Row>
       {text !== '' && <AppText numberOfLines={2}>{text}</AppText>}

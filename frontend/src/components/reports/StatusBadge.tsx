@@ -14,3 +14,7 @@ const TONES: Record<ReportStatus, Tone> = {
 export function StatusBadge({ status, withdrawn }: { status: ReportStatus; withdrawn?: boolean }): ReactElement {
   return <Badge label={withdrawn ? 'Withdrawn' : STATUS_LABELS[status]} tone={TONES[status]} />;
 }
+
+export function UrgentBadge(): ReactElement {
+  return <Badge label="Urgent" tone="danger" />;
+}

@@ -1,6 +1,7 @@
-import type { User } from '@campus/domain/schemas/account';
+import type { profileChange, User } from '@campus/domain/schemas/account';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { createContext, use } from 'react';
+import type * as z from 'zod';
 import { api } from '@/services/api/api';
 import { currentSession, saveSession } from '@/services/session/credentials';
 import type { Account } from '@/store/sessionStore';
@@ -14,7 +15,7 @@ export function useAccount(): Account {
   return account;
 }
 
-export function useChangeProfile(): UseMutationResult<User, Error, { displayName?: string; mailReplies?: boolean }> {
+export function useChangeProfile(): UseMutationResult<User, Error, z.input<typeof profileChange>> {
   return useMutation({
     mutationFn: (body) => api('updateMe', { body }),
     onSuccess: async (user) => {

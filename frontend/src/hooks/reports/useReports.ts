@@ -3,7 +3,7 @@ import type { ReplyOf } from '@campus/domain/contract/route';
 import type { Routes } from '@campus/domain/contract/routes';
 import type { Destination } from '@campus/domain/rules/access';
 import { OPEN_STATUSES, type ReportStatus } from '@campus/domain/rules/status';
-import type { ReportNews } from '@campus/domain/schemas/news';
+import type { ReportNews, UrgentReport } from '@campus/domain/schemas/news';
 import type { Report, ReportDetail, ReportFilter } from '@campus/domain/schemas/report';
 import {
   skipToken,
@@ -56,10 +56,18 @@ export function useAnsweredAfterResolving(): Report[] {
   return (anyUnread && data?.filter(({ status }) => !OPEN_STATUSES.includes(status))) || [];
 }
 
+function useNews(): CachedNews | undefined {
+  return useQuery<CachedNews>({ queryKey: REPORT_KEYS.news, queryFn: skipToken }).data;
+}
+
+/** The unacknowledged urgent reports at all of the user's desks, oldest first. */
+export function useUrgentReports(): UrgentReport[] {
+  return useNews()?.urgent ?? [];
+}
+
 /** The newest staff reply that the user has not read, in any of their organizations. */
 export function useUnreadReply(): ReportNews | undefined {
-  const { data } = useQuery<CachedNews>({ queryKey: REPORT_KEYS.news, queryFn: skipToken });
-  return data?.reports.find(({ side, kind }) => side === 'reporter' && kind === 'reply');
+  return useNews()?.reports.find(({ side, kind }) => side === 'reporter' && kind === 'reply');
 }
 
 /** A report that was withdrawn or handed over has no `data`: its copy on this device is dropped. */
@@ -100,6 +108,14 @@ export function useChangeStatus(report: Report): UseMutationResult<ReportDetail,
     mutationFn: (status) => api('changeStatus', { params: { id: report.id }, body: { status, from: report.status } }),
     onSuccess: (changed) => rememberReport(queryClient, changed),
     onError: () => refreshReport(queryClient, report),
+  });
+}
+
+export function useSetUrgency(report: Report): UseMutationResult<ReportDetail, Error, boolean> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (urgent) => api('setUrgency', { params: { id: report.id }, body: { urgent } }),
+    onSuccess: (changed) => rememberReport(queryClient, changed),
   });
 }
 

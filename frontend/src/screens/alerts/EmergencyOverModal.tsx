@@ -5,6 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Layer } from '@/components/common/Layer';
+import { LinkedText } from '@/components/common/LinkedText';
 import { Screen } from '@/components/common/Screen';
 import { inForeground } from '@/services/device/foreground';
 import { layers } from '@/services/device/layers';
@@ -28,7 +29,7 @@ function Emergencies({ notices }: { notices: Notice[] }): ReactElement | null {
               {source}
             </AppText>
             <AppText variant="heading">{title}</AppText>
-            <AppText selectable>{body}</AppText>
+            <LinkedText text={body} />
             <Button label="I have read it" tone="danger" onPress={() => dismissNotice(id)} />
           </Card>
         ))}

@@ -10,6 +10,7 @@ import { useAccount } from '@/hooks/account/useAccount';
 import { useWalk } from '@/hooks/escorts/useEscort';
 import { useOrg, useOrgs } from '@/hooks/organizations/useOrgs';
 import { changePreferences } from '@/store/sessionStore';
+import { CallerDetailsSheet } from './CallerDetailsSheet';
 import { DeleteAccountSheet, EndEscortFirst, SignOutSheet } from './LeavingSheets';
 import { MissingPermissions } from './MissingPermissions';
 import { RenameSheet } from './RenameSheet';
@@ -18,11 +19,12 @@ import { WhileClosed } from './WhileClosed';
 function OpenSheet({ name, onClose }: { name: SheetName; onClose: () => void }): ReactElement {
   const escort = useWalk();
   if (name === 'rename') return <RenameSheet onClose={onClose} />;
+  if (name === 'details') return <CallerDetailsSheet onClose={onClose} />;
   if (escort) return <EndEscortFirst onClose={onClose} />;
   return name === 'signOut' ? <SignOutSheet onClose={onClose} /> : <DeleteAccountSheet onClose={onClose} />;
 }
 
-type SheetName = 'rename' | 'signOut' | 'delete';
+type SheetName = 'rename' | 'details' | 'signOut' | 'delete';
 
 export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
@@ -35,6 +37,16 @@ export function SettingsScreen(): ReactElement {
     <Screen title="Settings">
       <Profile user={user} role={org.role} onRename={() => setSheet('rename')} />
       <MissingPermissions />
+      <Card>
+        <ListRow
+          icon="contact-emergency"
+          title="For responders"
+          detail={
+            [user.phone, user.responderNote].filter(Boolean).join(' · ') || 'Your number, and what they should know'
+          }
+          onPress={() => setSheet('details')}
+        />
+      </Card>
 
       <SectionLabel>Organization</SectionLabel>
       <Card>

@@ -1,4 +1,4 @@
-import { DESK_NAMES } from '@campus/domain/rules/access';
+import { DESK_NAMES, type Side } from '@campus/domain/rules/access';
 import type { Photo, Report } from '@campus/domain/schemas/report';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,13 +6,15 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { Row, Stack } from '@/components/common/Layout';
+import { LinkedText } from '@/components/common/LinkedText';
 import { Sheet } from '@/components/common/Sheet';
 import { Touchable } from '@/components/common/Touchable';
+import { CallerDetails } from '@/components/console/CallerDetails';
 import { CampusMap } from '@/components/map/CampusMap';
 import { formatPoint } from '@/components/map/formatPoint';
 import type { MapMarker } from '@/components/map/types';
 import { Fact } from '@/components/reports/Fact';
-import { StatusBadge } from '@/components/reports/StatusBadge';
+import { StatusBadge, UrgentBadge } from '@/components/reports/StatusBadge';
 import { joinFacts, photosArriving, placeLine, placeName, timesLine } from '@/components/reports/wording';
 import { useCampusMap } from '@/hooks/places/useCampusMap';
 import { useServerNow } from '@/hooks/device/useNow';
@@ -44,9 +46,11 @@ function ReportMap({ pin, place }: { pin: MapMarker; place: string }): ReactElem
 
 export function OriginalReport({
   report,
+  side,
   onOpenPhoto,
 }: {
   report: Report;
+  side: Side;
   onOpenPhoto: (photo: Photo) => void;
 }): ReactElement {
   const now = useServerNow();
@@ -58,11 +62,12 @@ export function OriginalReport({
         <AppText variant="heading" role="heading" aria-level={2} style={styles.title}>
           {report.categoryName}
         </AppText>
+        {side === 'desk' && report.urgent && <UrgentBadge />}
         <StatusBadge status={report.status} />
       </Row>
       <View style={styles.halves}>
         <Stack gap="sm" style={styles.half}>
-          {text !== '' && <AppText selectable>{text}</AppText>}
+          {text !== '' && <LinkedText text={text} />}
           {photos.length > 0 && (
             <Row wrap>
               {photos.map((photo, index) => (
@@ -76,6 +81,7 @@ export function OriginalReport({
             icon={report.anonymous ? 'visibility-off' : 'person'}
             text={joinFacts(report.reporterName, `to ${DESK_NAMES[report.destination]}`, timesLine(report, now))}
           />
+          {side === 'desk' && <CallerDetails phone={report.reporterPhone} note={report.responderNote} />}
         </Stack>
         {lat !== null && lon !== null && (
           <ReportMap

@@ -92,7 +92,7 @@ function Conversation({ report, checkedAt, messages, side, banner }: Conversatio
           onContentSizeChange={scroll.onResize}
           contentContainerStyle={styles.content}
         >
-          <OriginalReport report={report} onOpenPhoto={setViewing} />
+          <OriginalReport report={report} side={side} onOpenPhoto={setViewing} />
           {banner}
           <Stack gap="sm" role="log" aria-label="Messages" aria-live="polite">
             {entries.map((entry) => ('kind' in entry ? <ChangeLine key={entry.id} change={entry} /> : bubbleOf(entry)))}

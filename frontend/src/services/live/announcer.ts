@@ -2,7 +2,7 @@ import { isExpired } from '@campus/domain/rules/alertLife';
 import { DAY, SECOND } from '@campus/domain/rules/time';
 import type { Alert } from '@campus/domain/schemas/alert';
 import type { Escort } from '@campus/domain/schemas/escort';
-import type { ReportNews } from '@campus/domain/schemas/news';
+import type { ReportNews, UrgentReport } from '@campus/domain/schemas/news';
 import type { Organization } from '@campus/domain/schemas/organization';
 import { hashKey } from '@tanstack/react-query';
 import type { Unsubscribe } from '@/utils/signal';
@@ -13,9 +13,10 @@ import { ESCORT_KEYS } from '../escort/escortCache';
 import { REPORT_KEYS, type CachedNews } from '../reports/reportCache';
 import { openLedger } from './ledger';
 import type { LiveSetup } from './types';
-import { alarmNotice, alertNotice, backlogNotice, deskNotice, reporterNotice } from './wording';
+import { alarmNotice, alertNotice, backlogNotice, deskNotice, reporterNotice, urgentNotice } from './wording';
 
 const CHIME_GAP_MS = 2 * SECOND;
+const RING_EVERY_MS = 4 * SECOND;
 /** More than this at once, as after an outage, get one notice together. */
 const MOST_DESK_NOTICES = 5;
 
@@ -27,9 +28,10 @@ const newsId = ({ reportId, kind, at }: ReportNews): string => `${reportId}/${ki
  */
 export async function startAnnouncer(setup: LiveSetup): Promise<Unsubscribe> {
   const { queryClient, clock, sound, walk } = setup;
-  const [alerts, alarms, own, desk] = await Promise.all([
+  const [alerts, alarms, urgent, own, desk] = await Promise.all([
     openLedger(setup, 'alerts'),
     openLedger(setup, 'alarms'),
+    openLedger(setup, 'urgent'),
     openLedger(setup, 'ownNews'),
     openLedger(setup, 'deskNews'),
   ]);
@@ -37,6 +39,7 @@ export async function startAnnouncer(setup: LiveSetup): Promise<Unsubscribe> {
   const unaccounted = new Set(alerts.ids());
   let cancelExpiry: Unsubscribe | undefined;
   let stopSiren: Unsubscribe | undefined;
+  let cancelRing: Unsubscribe | undefined;
   let chimedAt = -Infinity;
   let omittedUpTo = '';
 
@@ -70,6 +73,26 @@ export async function startAnnouncer(setup: LiveSetup): Promise<Unsubscribe> {
     else stopSiren = void stopSiren?.();
   }
 
+  function chime(): void {
+    if (Math.abs(clock.now() - chimedAt) < CHIME_GAP_MS) return;
+    chimedAt = clock.now();
+    sound.chime();
+  }
+
+  function ring(): void {
+    chime();
+    cancelRing = setup.after(RING_EVERY_MS, ring);
+  }
+
+  function matchUrgent(waiting: UrgentReport[]): void {
+    // As with an alarm, an officer's own call for help does not ring in their hand.
+    const ringing = waiting.filter(({ mine }) => !mine);
+    const notice = urgentNotice(ringing);
+    urgent.match(ringing.map(({ reportId }) => ({ id: reportId, notice })));
+    if (ringing.length === 0) cancelRing = void cancelRing?.();
+    else if (!cancelRing) ring();
+  }
+
   function matchNews(): void {
     unaccounted.clear();
     const news = queryClient.getQueryData<CachedNews>(REPORT_KEYS.news);
@@ -77,8 +100,13 @@ export async function startAnnouncer(setup: LiveSetup): Promise<Unsubscribe> {
       news?.reports.filter(({ side }) => side === wanted).reverse() ?? [];
     own.match(sideOf('reporter').map((item) => ({ id: newsId(item), notice: reporterNotice(item, sourceOf(item)) })));
 
+    const waiting = news?.urgent ?? [];
+    matchUrgent(waiting);
+    const isUrgentArrival = ({ kind, reportId }: ReportNews): boolean =>
+      kind !== 'reply' && waiting.some((report) => report.reportId === reportId);
     // What an earlier list left out was part of that backlog, and is no news when it comes into view.
-    const isNew = (item: ReportNews): boolean => !desk.has(newsId(item)) && item.at > omittedUpTo;
+    const isNew = (item: ReportNews): boolean =>
+      !desk.has(newsId(item)) && item.at > omittedUpTo && !isUrgentArrival(item);
     const { length } = sideOf('desk').filter(isNew);
     const backlog = length > MOST_DESK_NOTICES ? backlogNotice(length) : undefined;
     const announced = desk.match(
@@ -88,9 +116,7 @@ export async function startAnnouncer(setup: LiveSetup): Promise<Unsubscribe> {
       })),
     );
     if (news?.omittedUpTo && news.omittedUpTo > omittedUpTo) omittedUpTo = news.omittedUpTo;
-    if (!announced || Math.abs(clock.now() - chimedAt) < CHIME_GAP_MS) return;
-    chimedAt = clock.now();
-    sound.chime();
+    if (announced) chime();
   }
 
   const matchers = new Map([
@@ -107,5 +133,6 @@ export async function startAnnouncer(setup: LiveSetup): Promise<Unsubscribe> {
     stopListening();
     cancelExpiry?.();
     stopSiren?.();
+    cancelRing?.();
   };
 }

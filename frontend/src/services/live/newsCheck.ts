@@ -37,9 +37,10 @@ export function createNewsCheck({ api, queryClient, clock, session, saveUser, us
     orgs(),
     queryClient.getQueryData(ALERT_KEYS.active),
     unacknowledged(queryClient.getQueryData<Escort[]>(ESCORT_KEYS.alarms) ?? []).length,
+    queryClient.getQueryData<CachedNews>(REPORT_KEYS.news)?.urgent.length,
   ];
 
-  function store({ user, reports, omittedUpTo, ...news }: News): void {
+  function store({ user, reports, omittedUpTo, urgent, ...news }: News): void {
     if (JSON.stringify(user) !== JSON.stringify(session()?.user)) saveUser(user);
     const revoked = lostAccess(orgs() ?? [], news.orgs);
     queryClient.setQueryData(ORGS_KEY, news.orgs);
@@ -47,7 +48,7 @@ export function createNewsCheck({ api, queryClient, clock, session, saveUser, us
     if (revoked)
       for (const key of ['reports', 'report', 'photo', 'members']) void queryClient.resetQueries({ queryKey: [key] });
     queryClient.setQueryData(ESCORT_KEYS.alarms, news.alarms);
-    queryClient.setQueryData<CachedNews>(REPORT_KEYS.news, { reports, omittedUpTo });
+    queryClient.setQueryData<CachedNews>(REPORT_KEYS.news, { reports, omittedUpTo, urgent });
     queryClient.setQueryData(ALERT_KEYS.active, news.alerts);
   }
 

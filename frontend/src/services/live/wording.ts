@@ -2,7 +2,7 @@ import { DESK_NAMES } from '@campus/domain/rules/access';
 import { STATUS_LABELS } from '@campus/domain/rules/status';
 import type { Alert } from '@campus/domain/schemas/alert';
 import type { Escort } from '@campus/domain/schemas/escort';
-import type { ReportNews } from '@campus/domain/schemas/news';
+import type { ReportNews, UrgentReport } from '@campus/domain/schemas/news';
 import type { Notice } from '../notifications/types';
 
 // A title and a body can show on a lock screen, so only `preview` holds a word of a report or a message.
@@ -27,6 +27,18 @@ export function alarmNotice({ id }: Escort): Notice {
     trayOnly: true,
     channel: 'desk-alarm',
     link: `/console/escorts/${id}`,
+  };
+}
+
+/** One for all that are waiting. It sounds again with each new one. */
+export function urgentNotice([first, ...others]: UrgentReport[]): Notice {
+  return {
+    id: 'desk/urgent',
+    title: 'An urgent report is waiting',
+    body: 'Open it in the Console.',
+    trayOnly: true,
+    channel: 'desk-alarm',
+    link: first && others.length === 0 ? `/console/reports/${first.reportId}` : '/console/reports',
   };
 }
 

@@ -14,7 +14,7 @@ interface ChannelTraits {
 /** Android fixes a channel's sound and importance when it is made. To change either, give it a new id. */
 export const CHANNELS: Record<Channel, ChannelTraits> = {
   emergency: { name: 'Emergencies', urgent: true },
-  'desk-alarm': { name: 'Escort alarms, for security', urgent: true, alarmSound: 'escort_alarm.wav' },
+  'desk-alarm': { name: 'Alarms and urgent reports, for staff', urgent: true, alarmSound: 'escort_alarm.wav' },
   escort: { name: 'Your escort', urgent: true },
   'escort-overdue': { name: '“Are you safe?”', urgent: true, alarmSound: 'are_you_safe.wav' },
   'escort-silent': { name: 'Your escort, after an alarm', urgent: true, silent: true },

@@ -3,7 +3,7 @@ import type { ReportDetail } from '@campus/domain/schemas/report';
 import { hashKey, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import { inBackground } from '@/utils/inBackground';
 
-export type CachedNews = Pick<News, 'reports' | 'omittedUpTo'>;
+export type CachedNews = Pick<News, 'reports' | 'omittedUpTo' | 'urgent'>;
 
 export const REPORT_KEYS = {
   list: (orgId: string, side: 'reporter' | 'desk'): QueryKey => ['reports', orgId, side],
@@ -48,5 +48,11 @@ export function rememberReport(queryClient: QueryClient, report: ReportDetail): 
   queryClient.setQueryData<ReportDetail>(REPORT_KEYS.detail(report.id), (known) =>
     known && known.updatedAt >= report.updatedAt ? known : report,
   );
+  // The ringing stops with the answer to Acknowledge, not a request later.
+  if (report.status !== 'submitted' || !report.urgent)
+    queryClient.setQueryData<CachedNews>(
+      REPORT_KEYS.news,
+      (news) => news && { ...news, urgent: news.urgent.filter(({ reportId }) => reportId !== report.id) },
+    );
   refreshReport(queryClient, report);
 }

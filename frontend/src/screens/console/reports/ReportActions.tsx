@@ -1,5 +1,11 @@
 import { otherDesk, DESK_NAMES } from '@campus/domain/rules/access';
-import { acceptsMessages, nextStatuses, STATUS_LABELS, type ReportStatus } from '@campus/domain/rules/status';
+import {
+  acceptsMessages,
+  nextStatuses,
+  OPEN_STATUSES,
+  STATUS_LABELS,
+  type ReportStatus,
+} from '@campus/domain/rules/status';
 import { SECOND } from '@campus/domain/rules/time';
 import type { Report, ReportDetail } from '@campus/domain/schemas/report';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -10,7 +16,7 @@ import { Row, Stack } from '@/components/common/Layout';
 import { ConfirmSheet } from '@/components/common/Sheet';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useJustChanged } from '@/hooks/device/useJustChanged';
-import { useChangeStatus, useHandOver } from '@/hooks/reports/useReports';
+import { useChangeStatus, useHandOver, useSetUrgency } from '@/hooks/reports/useReports';
 import { useShortcuts } from '@/hooks/device/useShortcuts';
 import { space } from '@/theme';
 
@@ -47,6 +53,7 @@ export function ReportActions({ report, leading, onHandedOver }: Props): ReactEl
     setHandingTo(undefined);
     onHandedOver(otherName);
   });
+  const urgency = useSetUrgency(report);
   const { displayName } = useAccount().user;
   const latest = report.history.findLast(({ kind }) => kind === 'status');
   const colleague = latest?.byName === displayName ? undefined : latest?.byName;
@@ -88,8 +95,17 @@ export function ReportActions({ report, leading, onHandedOver }: Props): ReactEl
             onPress={() => setHandingTo(otherDesk(report.destination))}
           />
         )}
+        {OPEN_STATUSES.includes(report.status) && (
+          <Button
+            label={report.urgent ? 'Not urgent' : 'Mark urgent'}
+            size="small"
+            variant="outlined"
+            busy={urgency.isPending}
+            onPress={() => urgency.mutate(!report.urgent)}
+          />
+        )}
       </Row>
-      <ErrorCallout error={change.error} />
+      <ErrorCallout error={change.error ?? urgency.error} />
       {question && (
         <ConfirmSheet
           visible

@@ -19,7 +19,7 @@ interface Props {
 }
 
 const KEYS_HINT =
-  'Alt+W opens the longest wait, and Alt+↓ and Alt+↑ move through the queue. Alt+1 to Alt+4 send a ready reply, and Alt+Enter sets the next status.';
+  'Alt+W opens the top of the queue, and Alt+↓ and Alt+↑ move through the queue. Alt+1 to Alt+4 send a ready reply, and Alt+Enter sets the next status.';
 
 function OpenReport({ id, onBack }: { id: string; onBack?: () => void }): ReactElement {
   const styles = useStyles();
