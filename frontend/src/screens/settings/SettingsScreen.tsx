@@ -42,7 +42,7 @@ export function SettingsScreen(): ReactElement {
           icon="contact-emergency"
           title="For responders"
           detail={
-            [user.phone, user.responderNote].filter(Boolean).join(' · ') || 'Your number, and what they should know'
+            [user.phone, user.responderNote].filter(Boolean).join(' · ') || 'Your number, and a note'
           }
           onPress={() => setSheet('details')}
         />

@@ -9,7 +9,6 @@ import { Row, Stack } from '@/components/common/Layout';
 import { LinkedText } from '@/components/common/LinkedText';
 import { Sheet } from '@/components/common/Sheet';
 import { Touchable } from '@/components/common/Touchable';
-import { CallerDetails } from '@/components/console/CallerDetails';
 import { CampusMap } from '@/components/map/CampusMap';
 import { formatPoint } from '@/components/map/formatPoint';
 import type { MapMarker } from '@/components/map/types';
@@ -19,6 +18,7 @@ import { joinFacts, photosArriving, placeLine, placeName, timesLine } from '@/co
 import { useCampusMap } from '@/hooks/places/useCampusMap';
 import { useServerNow } from '@/hooks/device/useNow';
 import { radius, space } from '@/theme';
+import { ForTheDesk } from './ForTheDesk';
 import { Thumbnail } from './ServerPhoto';
 
 /** A still map, which the thread can scroll over. A press opens one that moves. */
@@ -81,7 +81,7 @@ export function OriginalReport({
             icon={report.anonymous ? 'visibility-off' : 'person'}
             text={joinFacts(report.reporterName, `to ${DESK_NAMES[report.destination]}`, timesLine(report, now))}
           />
-          {side === 'desk' && <CallerDetails phone={report.reporterPhone} note={report.responderNote} />}
+          {side === 'desk' && <ForTheDesk report={report} />}
         </Stack>
         {lat !== null && lon !== null && (
           <ReportMap

@@ -2,7 +2,7 @@ import { otherDesk, DESK_NAMES } from '@campus/domain/rules/access';
 import {
   acceptsMessages,
   nextStatuses,
-  OPEN_STATUSES,
+ 
   STATUS_LABELS,
   type ReportStatus,
 } from '@campus/domain/rules/status';
@@ -16,7 +16,7 @@ import { Row, Stack } from '@/components/common/Layout';
 import { ConfirmSheet } from '@/components/common/Sheet';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useJustChanged } from '@/hooks/device/useJustChanged';
-import { useChangeStatus, useHandOver, useSetUrgency } from '@/hooks/reports/useReports';
+import { useChangeStatus, useHandOver } from '@/hooks/reports/useReports';
 import { useShortcuts } from '@/hooks/device/useShortcuts';
 import { space } from '@/theme';
 
@@ -53,7 +53,6 @@ export function ReportActions({ report, leading, onHandedOver }: Props): ReactEl
     setHandingTo(undefined);
     onHandedOver(otherName);
   });
-  const urgency = useSetUrgency(report);
   const { displayName } = useAccount().user;
   const latest = report.history.findLast(({ kind }) => kind === 'status');
   const colleague = latest?.byName === displayName ? undefined : latest?.byName;
@@ -95,17 +94,8 @@ export function ReportActions({ report, leading, onHandedOver }: Props): ReactEl
             onPress={() => setHandingTo(otherDesk(report.destination))}
           />
         )}
-        {OPEN_STATUSES.includes(report.status) && (
-          <Button
-            label={report.urgent ? 'Not urgent' : 'Mark urgent'}
-            size="small"
-            variant="outlined"
-            busy={urgency.isPending}
-            onPress={() => urgency.mutate(!report.urgent)}
-          />
-        )}
       </Row>
-      <ErrorCallout error={change.error ?? urgency.error} />
+      <ErrorCallout error={change.error} />
       {question && (
         <ConfirmSheet
           visible
