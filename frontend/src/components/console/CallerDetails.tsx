@@ -18,7 +18,9 @@ export function CallerDetails({ phone, note, children }: Props): ReactElement {
       {note && <Callout tone="caution" icon="contact-emergency" text={`Responders should know: ${note}`} />}
       {(phone || children) && (
         <Row wrap>
-          {phone && <Button label={`Call ${phone}`} icon="call" size="small" variant="outlined" onPress={() => dial(phone)} />}
+          {phone && (
+            <Button label={`Call ${phone}`} icon="call" size="small" variant="outlined" onPress={() => dial(phone)} />
+          )}
           {children}
         </Row>
       )}

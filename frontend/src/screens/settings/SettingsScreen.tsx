@@ -41,9 +41,7 @@ export function SettingsScreen(): ReactElement {
         <ListRow
           icon="contact-emergency"
           title="For responders"
-          detail={
-            [user.phone, user.responderNote].filter(Boolean).join(' · ') || 'Your number, and a note'
-          }
+          detail={[user.phone, user.responderNote].filter(Boolean).join(' · ') || 'Your number, and a note'}
           onPress={() => setSheet('details')}
         />
       </Card>

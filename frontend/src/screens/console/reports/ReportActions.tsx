@@ -1,11 +1,5 @@
 import { otherDesk, DESK_NAMES } from '@campus/domain/rules/access';
-import {
-  acceptsMessages,
-  nextStatuses,
- 
-  STATUS_LABELS,
-  type ReportStatus,
-} from '@campus/domain/rules/status';
+import { acceptsMessages, nextStatuses, STATUS_LABELS, type ReportStatus } from '@campus/domain/rules/status';
 import { SECOND } from '@campus/domain/rules/time';
 import type { Report, ReportDetail } from '@campus/domain/schemas/report';
 import { useState, type ReactElement, type ReactNode } from 'react';
