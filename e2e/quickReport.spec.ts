@@ -275,6 +275,9 @@ test('a reply that came while the app was closed is shown on Home until it is re
   const page = await open(campus.reporter);
   await page.getByRole('button', { name: 'Read', exact: true }).click();
   await expect(page.getByRole('log')).toContainText('Officer en route');
+  await expect
+    .poll(() => campus.reporter.call('getReport', { params: { id } }))
+    .toMatchObject({ unreadByReporter: false });
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByText('Staff have answered')).toHaveCount(0);
 });

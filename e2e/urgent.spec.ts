@@ -39,6 +39,20 @@ test('danger stands first of sixteen, and rings above every screen until it is a
   await expect(rows(desk).first()).toContainText(DANGER);
 });
 
+test('a reply to a resolved report stands below the urgent and the waiting, and displaces none', async ({
+  campus,
+  open,
+}) => {
+  const [resolved, taken] = [await campus.sendReport({ text: 'Over' }), await threat(campus, 'Taken')];
+  const set = ({ id }, status) => campus.dispatcher.call('changeStatus', { params: { id }, body: { status } });
+  for (const status of ['acknowledged', 'in_progress', 'resolved']) await set(resolved, status);
+  await set(taken, 'acknowledged');
+  await campus.sendReport({ text: 'Bike' });
+  await campus.reporter.call('postMessage', { params: { id: resolved.id }, body: { text: 'He is back' } });
+  const desk = await open(campus.dispatcher, '/console', { viewport: DESK });
+  await expect(rows(desk)).toHaveText([/Taken/, /Bike/, /Over/]);
+});
+
 test('staff raise and lower urgency on a small phone, and the strip leads on to the next', async ({ campus, open }) => {
   const { id } = await campus.sendReport({ text: 'He is still there' });
   const phone = await open(campus.dispatcher, `/console/reports/${id}`, { viewport: SMALL_PHONE });

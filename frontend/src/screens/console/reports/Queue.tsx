@@ -45,11 +45,12 @@ function TickingCard({ report, selected, onOpen }: RowProps): ReactElement {
 
 const QueueRow = memo(TickingCard);
 
+/** Puts `extra` below the urgent and the waiting reports, which lead the list. */
 function afterWaiting(open: Report[], extra: Report[]): Report[] {
   if (extra.length === 0) return open;
-  const waiting = open.filter(({ status }) => status === 'submitted');
+  const leading = open.findLastIndex(({ status, urgent }) => urgent || status === 'submitted') + 1;
   const missing = extra.filter(({ id }) => !open.some((report) => report.id === id));
-  return [...waiting, ...missing, ...open.slice(waiting.length)];
+  return [...open.slice(0, leading), ...missing, ...open.slice(leading)];
 }
 
 export function Queue({ selectedId, onOpen }: Props): ReactElement {
