@@ -251,7 +251,7 @@ test('the form has 48 px targets, and keeps Send in reach over a keyboard and at
   expect(sides.length).toBeGreaterThan(15);
   expect(Math.min(...sides)).toBeGreaterThanOrEqual(48);
   expect((await sendButton(page).boundingBox()).y).toBeGreaterThan(640 * 0.75);
-  await page.getByRole('switch').scrollIntoViewIfNeeded();
+  await page.getByRole('switch', { name: 'Hide my name' }).scrollIntoViewIfNeeded();
   await expectAccessible(page, 'report-form-dark');
 
   await page.setViewportSize({ width: 360, height: 340 });
