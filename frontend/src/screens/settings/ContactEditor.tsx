@@ -27,9 +27,7 @@ export function ContactEditor({ contact, onClose }: { contact?: Contact; onClose
     discard();
     onClose();
   };
-  const save = handleSubmit((fields) =>
-    change.mutate({ save: { ...fields, id } }, { onSuccess: close }),
-  );
+  const save = handleSubmit((fields) => change.mutate({ save: { ...fields, id } }, { onSuccess: close }));
   return (
     <Card raised>
       <DraftNote leftAt={leftAt} onDiscard={discard} />
