@@ -21,10 +21,17 @@ export interface ReportSelection {
 const NEWEST_FIRST: Order = { by: ['reports.createdAt', 'reports.id'], cursor: NUMBER_THEN_ID, descending: true };
 const QUEUE: Order = { by: ['reports.queueRank', 'reports.id'], cursor: NUMBER_THEN_ID };
 
+/** Unread reports are found by id alone. With `orgId` too, SQLite would read the organization's whole index. */
+function reportsIn(db: Db, orgId: string, unreadFor?: ReportSelection['unreadFor']) {
+  const reports = db.selectFrom('reports');
+  return unreadFor
+    ? reports.where('id', 'in', unreadReportIds(db, orgId, unreadFor.userId, unreadFor.side))
+    : reports.where('orgId', '=', orgId);
+}
+
 function matching(db: Db, { orgId, categoryId, unreadFor, words }: ReportSelection) {
-  let query = db.selectFrom('reports').where('orgId', '=', orgId);
+  let query = reportsIn(db, orgId, unreadFor);
   if (categoryId) query = query.where('categoryId', '=', categoryId);
-  if (unreadFor) query = query.where('id', 'in', unreadReportIds(db, orgId, unreadFor.userId, unreadFor.side));
   for (const { word, categoryIds } of words) {
     query = query.where((row) =>
       row.or([...categoryIds.map((id) => row('categoryId', '=', id)), contains('search', word)]),
@@ -91,16 +98,15 @@ export async function tallyReports(
   userId: string,
   desks: readonly Destination[],
 ): Promise<{ mineOpen: number; waiting: number; unread: number }> {
-  const all = db.selectFrom('reports').select(db.fn.countAll<number>().as('count')).where('orgId', '=', orgId);
-  const count = async (query: typeof all): Promise<number> => (await query.executeTakeFirstOrThrow()).count;
+  const all = reportsIn(db, orgId);
+  const count = async (query: typeof all): Promise<number> =>
+    (await query.select(db.fn.countAll<number>().as('count')).executeTakeFirstOrThrow()).count;
   const mineOpen = await count(all.where('reporterId', '=', userId).where('status', 'in', OPEN_STATUSES));
   if (desks.length === 0) return { mineOpen, waiting: 0, unread: 0 };
-  const atDesks = all.where('destination', 'in', desks);
+  const unread = reportsIn(db, orgId, { userId, side: 'desk' });
   return {
     mineOpen,
-    waiting: await count(atDesks.where('status', '=', 'submitted')),
-    unread: await count(
-      atDesks.where('id', 'in', unreadReportIds(db, orgId, userId, 'desk')).where('status', '!=', 'submitted'),
-    ),
+    waiting: await count(all.where('destination', 'in', desks).where('status', '=', 'submitted')),
+    unread: await count(unread.where('destination', 'in', desks).where('status', '!=', 'submitted')),
   };
 }
