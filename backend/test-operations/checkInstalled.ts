@@ -8,11 +8,14 @@ import { useEveryFeature } from './support/scenes';
 try {
   const program = await startProgram({ command: [process.argv[2]] });
   const page = await (await fetch(program.url)).text();
-  const script = /<script[^>]* src="([^"]+)"/.exec(page)?.[1];
-  assert(script, 'The first page loads no script.');
-  const bundle = await fetch(new URL(script, program.url));
-  assert.match(bundle.headers.get('content-type') ?? '', /javascript/);
-  assert.match(await bundle.text(), /Report a Problem/);
+  let code = '';
+  for (const [, script] of page.matchAll(/<script[^>]* src="([^"]+)"/g)) {
+    const bundle = await fetch(new URL(script, program.url));
+    assert.match(bundle.headers.get('content-type') ?? '', /javascript/);
+    code += await bundle.text();
+  }
+  assert(code.includes('Report a Problem'), 'The first page does not load the app.');
+  assert.match(await (await fetch(new URL('/privacy', program.url))).text(), /Who sees what/);
 
   const campus = await createCampus(program);
   const desk = await campus.dispatcher.connect();
