@@ -22,7 +22,7 @@ test('danger stands first of sixteen, and rings above every screen until it is a
 
   await threat(campus);
   await expect(strip(desk)).toContainText(DANGER);
-  await expect(rows(desk).first()).toContainText(new RegExp(`Urgent.*${DANGER}`));
+  await expect(rows(desk).first()).toContainText(new RegExp(`${DANGER}.*Urgent`));
   await expect(rows(desk).first()).toBeInViewport();
   await desk.keyboard.type('?');
   await expect(messageBox(desk)).toHaveValue('Which rack?');
@@ -63,7 +63,7 @@ test('staff raise and lower urgency on a small phone, and the strip leads on to 
   await expect(strip(phone)).toContainText(new RegExp(`2 urgent reports.*${DANGER}`));
   await expect(messageBox(phone)).toBeInViewport();
   await expectAccessible(phone, 'phone-urgent');
-  await button(phone, 'Not urgent').click();
+  await button(phone, 'Mark not urgent').click();
   await expect(strip(phone)).toContainText('1 urgent report');
   await expect(paneOf(phone).getByText('Urgent', { exact: true })).toHaveCount(0);
   await expect(strip(reporter)).toHaveCount(0);

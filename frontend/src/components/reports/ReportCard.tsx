@@ -25,20 +25,21 @@ interface Props {
 export function ReportCard({ report, side, now, selected, replyNotSent, onPress }: Props): ReactElement {
   const { text, photos, destination } = report;
   const waitedMs = now - Date.parse(report.createdAt);
+  const waiting = side === 'desk' && report.status === 'submitted';
   const urgent = side === 'desk' && isStillUrgent(report);
   const place = placeName(report);
   return (
-    <Card tone={selected ? 'brand' : urgent ? 'danger' : undefined} onPress={onPress} style={styles.card}>
+    <Card tone={selected ? 'brand' : urgent && waiting ? 'danger' : undefined} onPress={onPress} style={styles.card}>
       <Row wrap>
         <AppText variant="strong" style={styles.title}>
           {report.categoryName}
         </AppText>
-        {urgent && <UrgentBadge />}
         <StatusBadge status={report.status} withdrawn={report.withdrawn} />
       </Row>
       {text !== '' && <AppText numberOfLines={2}>{text}</AppText>}
       <Row wrap style={styles.facts}>
-        {side === 'desk' && report.status === 'submitted' ? (
+        {urgent && <UrgentBadge />}
+        {waiting ? (
           <Fact
             icon="hourglass-top"
             text={`Waiting ${formatSpan(waitedMs)}`}

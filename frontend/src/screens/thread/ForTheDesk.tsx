@@ -14,9 +14,9 @@ export function ForTheDesk({ report }: { report: Report }): ReactElement {
       <CallerDetails phone={report.reporterPhone} note={report.responderNote}>
         {OPEN_STATUSES.includes(report.status) && (
           <Button
-            label={report.urgent ? 'Not urgent' : 'Mark urgent'}
+            label={report.urgent ? 'Mark not urgent' : 'Mark urgent'}
             size="small"
-            variant="bare"
+            variant="outlined"
             busy={urgency.isPending}
             onPress={() => urgency.mutate(!report.urgent)}
           />
