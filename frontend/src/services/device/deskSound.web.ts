@@ -4,6 +4,8 @@ import chime from '../../../assets/chime.wav';
 import siren from '../../../assets/siren.wav';
 import type { DeskSound } from './types';
 
+const SILENCE_CHECK_MS = 1500;
+
 const blocked = createStore(() => true);
 
 function load(source: number, loop: boolean): HTMLAudioElement {
@@ -14,6 +16,8 @@ function load(source: number, loop: boolean): HTMLAudioElement {
 const chimeAudio = load(chime, false);
 const sirenAudio = load(siren, true);
 let sirens = 0;
+let sirenWatch: ReturnType<typeof setInterval> | undefined;
+let sirenMoved = false;
 let unlocked = false;
 
 function start(audio: HTMLAudioElement, muted: boolean): Promise<void> {
@@ -40,6 +44,17 @@ function unlock(audio: HTMLAudioElement): void {
   );
 }
 
+/** Starts the siren afresh if it has fallen silent, as WebKit's can where it loops. It waits for one that is still loading. */
+function keepSounding(): void {
+  const loaded = sirenAudio.readyState > 0 || sirenAudio.error !== null;
+  if (!sirenMoved && loaded) {
+    sirenAudio.load();
+    play(sirenAudio);
+  }
+  sirenMoved = false;
+}
+sirenAudio.addEventListener('timeupdate', () => (sirenMoved ||= sirenAudio.currentTime > 0));
+
 function onGesture(): void {
   // Keys such as Escape and Shift do not count as gestures.
   if ((unlocked && !blocked.getState()) || navigator.userActivation?.isActive === false) return;
@@ -55,8 +70,12 @@ export const deskSound: DeskSound = {
   blocked,
   chime: () => play(chimeAudio),
   siren: () => {
-    sirens++;
+    if (sirens++ === 0) sirenWatch = setInterval(keepSounding, SILENCE_CHECK_MS);
     play(sirenAudio);
-    return () => void (--sirens === 0 && sirenAudio.pause());
+    return () => {
+      if (--sirens > 0) return;
+      clearInterval(sirenWatch);
+      sirenAudio.pause();
+    };
   },
 };
